@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+export interface AppleCredential {
+  identityToken: string;
+  authorizationCode: string;
+}
+
+export interface IdentityButtonProps {
+  /** The official native buttons draw their own text and use label for accessibility only. */
+  label: string;
+  colorScheme: 'light' | 'dark';
+  onPress: () => void;
+}
+
+/** Both sign-in methods resolve to null when the user cancels. */
+export interface IdentityService {
+  signInWithApple(nonce: string): Promise<AppleCredential | null>;
+  signInWithGoogle(): Promise<{ identityToken: string } | null>;
+  AppleButton: ComponentType<IdentityButtonProps>;
+  GoogleButton: ComponentType<IdentityButtonProps>;
+}
