@@ -1,0 +1,42 @@
+import { userInfo } from 'node:os';
+import { InvalidArgumentError, type Command } from 'commander';
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies.js';
+import type { Transaction } from '../infrastructure/database/database.js';
+import { administratorActions } from './tables.js';
+
+/** Turns a zod schema into a commander argument parser. */
+export function createArgumentParser<Value>(schema: z.ZodType<Value>): (text: string) => Value {
+  return (text) => {
+    const result = schema.safeParse(text.trim());
+    if (!result.success) throw new InvalidArgumentError(z.prettifyError(result.error));
+    return result.data;
+  };
+}
+
+export const parseId = createArgumentParser(z.uuid());
+
+/** Adds a command that changes data, and so requires --reason. */
+export function addRecordedCommand(program: Command, name: string): Command {
+  const parseReason = createArgumentParser(z.string().min(1));
+  return program.command(name).requiredOption('--reason <text>', 'why, for the audit trail', parseReason);
+}
+
+/** Runs `change` and records `command` with its arguments and reason, in one transaction. */
+export function runRecordedAction<Result>(
+  { db, clock }: Dependencies,
+  command: Command,
+  change: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const { reason, ...options } = command.opts<{ reason: string }>();
+  return db.transaction(async (tx) => {
+    await tx.insert(administratorActions).values({
+      command: command.name(),
+      parameters: { arguments: command.args, options },
+      reason,
+      systemUserName: userInfo().username,
+      createdAt: clock.now(),
+    });
+    return change(tx);
+  });
+}

@@ -1,0 +1,10 @@
+import type { Command } from 'commander';
+import type { CommandContext } from './command-context.js';
+import { registerMigrateCommand } from './migrate.js';
+
+const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => void)[] = [registerMigrateCommand];
+
+export function registerCommands(program: Command, context: CommandContext): Command {
+  for (const register of COMMAND_REGISTRATIONS) register(program, context);
+  return program;
+}

@@ -1,0 +1,34 @@
+import { createDirectoryStore } from './adapters/file-store/directory-store.js';
+import { createFileStore } from './adapters/file-store/file-store.js';
+import { createSmtpMailSender } from './adapters/mail/smtp-mail-sender.js';
+import type { Dependencies } from './dependencies.js';
+import { createCipher } from './infrastructure/cipher.js';
+import type { Config } from './infrastructure/config/config.js';
+import { createDatabase, createPool } from './infrastructure/database/database.js';
+import { createAccessTokens } from './infrastructure/http/access-tokens.js';
+import { createLogger } from './infrastructure/logger.js';
+import { createMetrics } from './infrastructure/metrics.js';
+import { systemClock } from './infrastructure/time.js';
+
+/** Builds the real adapters from `config`, except for those that the entry point hands in as `overrides`. */
+export function createDependencies(config: Config, overrides: Partial<Dependencies> = {}): Dependencies {
+  const clock = overrides.clock ?? systemClock;
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const db = createDatabase(createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger));
+  const cipher = createCipher(config.ENCRYPTION_KEYS);
+
+  return {
+    config,
+    clock,
+    logger,
+    db,
+    cipher,
+    metrics: createMetrics(),
+    accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
+    fileStore: overrides.fileStore ?? createFileStore(createDirectoryStore(config.FILE_STORE_DIRECTORY), cipher),
+    mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
+    async close() {
+      await db.$client.end();
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Logger } from 'pino';
+import type { FileStore } from './adapters/file-store/file-store.js';
+import type { MailSender } from './adapters/mail/mail-sender.js';
+import type { Cipher } from './infrastructure/cipher.js';
+import type { Config } from './infrastructure/config/config.js';
+import type { Database } from './infrastructure/database/database.js';
+import type { AccessTokens } from './infrastructure/http/access-tokens.js';
+import type { Metrics } from './infrastructure/metrics.js';
+import type { Clock } from './infrastructure/time.js';
+
+/** Everything that routes, jobs and commands use from outside their module. */
+export interface Dependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  metrics: Metrics;
+  db: Database;
+  cipher: Cipher;
+  accessTokens: AccessTokens;
+  fileStore: FileStore;
+  mailSender: MailSender;
+  close(): Promise<void>;
+}

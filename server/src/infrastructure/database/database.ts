@@ -1,0 +1,54 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const UNIQUE_VIOLATION = '23505';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** The database or an open transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // Without both listeners, a lost connection raises an uncaught exception. The affected query rejects by itself.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', (err) => logger.warn({ err }, 'database connection lost')));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Returns the row of a statement that always yields one, such as INSERT ... RETURNING. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`expected 1 row, received ${rows.length}`);
+  return row;
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.constraint === constraintName;
+}
+
+/** Builds a prepared statement once for each database object, which spares frequent queries their SQL generation. */
+export function cacheStatement<Statement>(prepare: (db: Queryable) => Statement): (db: Queryable) => Statement {
+  const statementsByDatabase = new WeakMap<Queryable, Statement>();
+  return (db) => {
+    const statement = statementsByDatabase.get(db) ?? prepare(db);
+    statementsByDatabase.set(db, statement);
+    return statement;
+  };
+}

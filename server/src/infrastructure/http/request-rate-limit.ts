@@ -1,0 +1,36 @@
+import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
+import type { Database } from '../database/database.js';
+import type { Clock } from '../time.js';
+import type { App } from './app.js';
+import { countHit, createRateLimitError } from './rate-limit-counters.js';
+
+const WINDOW_MS = 60_000;
+
+/** Limits the routes of `scope` per user, or per client address before sign-in, because carriers share addresses. */
+export async function limitRequestRate(
+  scope: App,
+  db: Database,
+  clock: Clock,
+  requestsPerMinute: number,
+): Promise<void> {
+  class PostgresStore implements FastifyRateLimitStore {
+    incr(key: string, callback: (error: Error | null, result?: { current: number; ttl: number }) => void): void {
+      countHit(db, clock, `requests:${key}`, WINDOW_MS).then(
+        ({ hitCount, remainingMs }) => callback(null, { current: hitCount, ttl: remainingMs }),
+        callback,
+      );
+    }
+
+    child(): FastifyRateLimitStore {
+      return this;
+    }
+  }
+
+  await scope.register(rateLimit, {
+    store: PostgresStore,
+    max: requestsPerMinute,
+    timeWindow: WINDOW_MS,
+    keyGenerator: (request) => request.userId || request.ip,
+    errorResponseBuilder: (_request, { ttl }) => createRateLimitError('requests', ttl),
+  });
+}

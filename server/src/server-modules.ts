@@ -1,0 +1,3 @@
+import type { ServerModule } from './server-module.js';
+
+export const SERVER_MODULES: ServerModule[] = [];

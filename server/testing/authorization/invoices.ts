@@ -1,0 +1,3 @@
+import type { RouteExpectations } from './route-expectation.js';
+
+export const invoiceRouteExpectations: RouteExpectations = {};

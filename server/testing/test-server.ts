@@ -1,0 +1,109 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { sql } from 'drizzle-orm';
+import type { InjectOptions } from 'fastify';
+import { Logger, runOnce } from 'graphile-worker';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { dropDatabase } from '../dev/database.js';
+import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
+import { createThrowawayDatabase } from '../dev/throwaway-database.js';
+import type { Email } from '../src/adapters/mail/mail-sender.js';
+import { createApp } from '../src/app.js';
+import { registerCommands } from '../src/cli/program.js';
+import { createDependencies } from '../src/create-dependencies.js';
+import type { Dependencies } from '../src/dependencies.js';
+import { loadConfig, type Environment } from '../src/infrastructure/config/config.js';
+import { createTaskList } from '../src/infrastructure/jobs/task-list.js';
+import { createLogger } from '../src/infrastructure/logger.js';
+import { createJobHandlers } from '../src/job-handlers.js';
+import { createTestClock } from './test-clock.js';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/**
+ * Starts the whole server on a throwaway database, for one test file: `const server = await startTestServer()`.
+ * Before each test, the clock, the recorded messages, the rate limits and the waiting jobs are reset; other rows stay.
+ */
+export async function startTestServer(options: { environment?: Environment; overrides?: Partial<Dependencies> } = {}) {
+  const databaseUrl = await createThrowawayDatabase(inject('templateDatabaseName'));
+  const fileDirectory = await mkdtemp(join(tmpdir(), 'prijato-files-'));
+  const config = {
+    ...loadConfig({ ...DEVELOPMENT_ENVIRONMENT, FILE_STORE_DIRECTORY: fileDirectory, ...options.environment }),
+    DATABASE_URL: databaseUrl,
+  };
+  const clock = createTestClock();
+  const emails: Email[] = [];
+  const logLines: string[] = [];
+  const dependencies = createDependencies(config, {
+    clock,
+    logger: createLogger('info', { write: (line) => void logLines.push(line) }),
+    mailSender: { send: async (email) => void emails.push(email) },
+    ...options.overrides,
+  });
+  const { db } = dependencies;
+  const app = await createApp(dependencies);
+  const taskList = createTaskList(createJobHandlers(dependencies), dependencies.logger);
+
+  beforeEach(async ({ onTestFailed }) => {
+    clock.reset();
+    emails.length = 0;
+    logLines.length = 0;
+    await db.execute(sql`delete from rate_limit_counters; delete from graphile_worker._private_jobs`);
+    onTestFailed(() => console.error(logLines.filter((line) => JSON.parse(line).level >= 40).join('')));
+  });
+  afterAll(async () => {
+    await app.close();
+    await dependencies.close();
+    await Promise.all([dropDatabase(databaseUrl), rm(fileDirectory, { recursive: true })]);
+  });
+
+  return {
+    app,
+    db,
+    dependencies,
+    clock,
+    emails,
+    logLines,
+
+    /** Calls the API as `user`, or anonymously for null. The access token is valid whatever the clock says. */
+    async request(
+      user: { id: string; sessionId: string } | null,
+      method: InjectOptions['method'],
+      url: string,
+      payload?: InjectOptions['payload'],
+      headers: InjectOptions['headers'] = {},
+    ) {
+      const accessToken =
+        user && (await dependencies.accessTokens.sign({ userId: user.id, sessionId: user.sessionId }));
+      const authorization = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
+      return app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+    },
+
+    /** Runs every due job, and those that they enqueue. `includeDelayed` first makes delayed jobs and retries due. */
+    async runJobs({ includeDelayed = false } = {}) {
+      if (includeDelayed) await db.execute(sql`update graphile_worker._private_jobs set run_at = now()`);
+      await runOnce({ pgPool: db.$client, taskList, noHandleSignals: true, logger: new Logger(() => () => {}) });
+    },
+
+    /** Runs the job of scheduleJob(`name`) once, then the jobs that it enqueues. */
+    async runScheduledJob(name: string) {
+      if (!taskList[name]) throw new Error(`no job has the name ${name}`);
+      await db.execute(sql`select graphile_worker.add_job(${name})`);
+      await this.runJobs();
+    },
+
+    /** Runs an administrator command and returns what it printed. */
+    async runCommand(...commandArguments: string[]) {
+      const printedValues: unknown[] = [];
+      const program = new Command().exitOverride().configureOutput({ writeErr: () => {} });
+      const context = {
+        getDependencies: async () => dependencies,
+        print: (value: unknown) => printedValues.push(value),
+      };
+      await registerCommands(program, context).parseAsync(commandArguments, { from: 'user' });
+      return printedValues;
+    },
+  };
+}
