@@ -1,0 +1,32 @@
+export const common = {
+  actions: {
+    back: 'Back',
+    cancel: 'Cancel',
+    clearSearch: 'Clear search',
+    close: 'Close',
+    continue: 'Continue',
+    copy: 'Copy {{label}}',
+    done: 'Done',
+    retry: 'Try again',
+    save: 'Save',
+    switchCompany: '{{name}}, switch company',
+    undo: 'Undo',
+  },
+  copied: 'Copied: {{label}}',
+  loading: 'Loading',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  viewOnly: 'View-only access',
+  tabs: { inbox: 'Inbox', wallet: 'Wallet', members: 'Members', settings: 'Settings' },
+  roles: { owner: 'Owner', operator: 'Operator', processor: 'Processor' },
+  states: {
+    errorTitle: 'This could not be loaded',
+    slowTitle: 'This is taking longer than usual',
+    slowMessage: 'Check your connection and try again.',
+    offlineTitle: 'You are offline',
+    offlineMessage: 'This will load as soon as you are connected again.',
+  },
+  errors: {
+    unexpected: 'Something went wrong. Please try again.',
+  },
+} as const;

@@ -1,0 +1,32 @@
+export const common = {
+  actions: {
+    back: 'Späť',
+    cancel: 'Zrušiť',
+    clearSearch: 'Vymazať hľadanie',
+    close: 'Zavrieť',
+    continue: 'Pokračovať',
+    copy: 'Kopírovať: {{label}}',
+    done: 'Hotovo',
+    retry: 'Skúsiť znova',
+    save: 'Uložiť',
+    switchCompany: '{{name}}, prepnúť firmu',
+    undo: 'Vrátiť',
+  },
+  copied: 'Skopírované: {{label}}',
+  loading: 'Načítava sa',
+  today: 'Dnes',
+  yesterday: 'Včera',
+  viewOnly: 'Prístup len na čítanie',
+  tabs: { inbox: 'Faktúry', wallet: 'Peňaženka', members: 'Členovia', settings: 'Nastavenia' },
+  roles: { owner: 'Vlastník', operator: 'Operátor', processor: 'Spracovateľ' },
+  states: {
+    errorTitle: 'Údaje sa nepodarilo načítať',
+    slowTitle: 'Trvá to dlhšie ako zvyčajne',
+    slowMessage: 'Skontrolujte pripojenie a skúste to znova.',
+    offlineTitle: 'Ste offline',
+    offlineMessage: 'Údaje sa načítajú hneď po obnovení pripojenia.',
+  },
+  errors: {
+    unexpected: 'Niečo sa pokazilo. Skúste to znova.',
+  },
+} as const;
