@@ -1,0 +1,60 @@
+import type { XmlElement } from '../xml/xml-element.js';
+import type { Selector, Test } from './rule.js';
+import type { UblDocument } from './ubl-document.js';
+import { countElements, getText, hasElement, hasNonBlankElement } from './ubl-query.js';
+import { isBlank } from './values/text.js';
+
+export function selectRoot(document: UblDocument): XmlElement[] {
+  return [document.root];
+}
+
+/** See `UblDocument.findAll` for the form of `paths`. */
+export function selectPaths(...paths: string[]): Selector {
+  return (document) => paths.flatMap((path) => document.findAll(path));
+}
+
+/** Selects `path` below every invoice line and credit note line. */
+export function selectInLines(path: string): Selector {
+  return selectPaths(`cac:InvoiceLine/${path}`, `cac:CreditNoteLine/${path}`);
+}
+
+export const selectLines = selectPaths('cac:InvoiceLine', 'cac:CreditNoteLine');
+
+export function requireAll(...paths: string[]): Test {
+  return (element) => paths.every((path) => hasElement(element, path));
+}
+
+export function requireAny(...paths: string[]): Test {
+  return (element) => paths.some((path) => hasElement(element, path));
+}
+
+export function forbidAll(...paths: string[]): Test {
+  return (element) => !paths.some((path) => hasElement(element, path));
+}
+
+/** Requires exactly one element at `path`, with more than whitespace in it. */
+export function requireText(path: string): Test {
+  return (element) => !isBlank(getText(element, path));
+}
+
+/** Like `requireText`, but tolerates a repeated element. */
+export function requireAnyText(path: string): Test {
+  return (element) => hasNonBlankElement(element, path);
+}
+
+export function requireAttribute(name: string): Test {
+  return (element) => element.attributes.has(name);
+}
+
+export function requireExactlyOne(path: string): Test {
+  return (element) => countElements(element, path) === 1;
+}
+
+export function allowAtMostOne(path: string): Test {
+  return (element) => countElements(element, path) <= 1;
+}
+
+/** For a rule whose context is itself the fault. */
+export function rejectElement(): boolean {
+  return false;
+}
