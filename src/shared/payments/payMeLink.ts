@@ -1,3 +1,4 @@
+import { formatDecimalAmount } from '../format/money';
 import { toPayMeText } from './payMeText';
 
 /** `v1` is the version 1 URL. `p` (editable transfer) and `m` (instant only) are link types of PayMe 2.0. */
@@ -30,7 +31,7 @@ type QueryParameters = Record<string, string | null | undefined>;
 export function buildPayMeLink(form: PayMeForm, payment: Payment): string | null {
   if (payment.amountCents <= 0 || payment.amountCents > MAX_AMOUNT_CENTS) return null;
 
-  const transfer = { IBAN: payment.iban, AM: formatAmount(payment.amountCents), CC: 'EUR' };
+  const transfer = { IBAN: payment.iban, AM: formatDecimalAmount(payment.amountCents), CC: 'EUR' };
   const identification = getPaymentIdentification(payment);
   const details = {
     DT: form === 'm' ? null : payment.dueDate?.replaceAll('-', ''),
@@ -44,10 +45,6 @@ export function buildPayMeLink(form: PayMeForm, payment: Payment): string | null
   }
   if (!details.CN || (form === 'm' && !details.PI)) return null;
   return `https://payme.sk/2/${form}/PME?${encodeQuery({ ...transfer, ...details })}`;
-}
-
-function formatAmount(amountCents: number): string {
-  return `${Math.trunc(amountCents / 100)}.${String(amountCents % 100).padStart(2, '0')}`;
 }
 
 /** PI becomes the EndToEndId that the payee matches on, so paymentReference goes there unchanged or not at all. */
