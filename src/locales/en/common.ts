@@ -6,6 +6,7 @@ export const common = {
     close: 'Close',
     continue: 'Continue',
     copy: 'Copy {{label}}',
+    dismissSheet: 'Dismiss',
     done: 'Done',
     retry: 'Try again',
     save: 'Save',
@@ -27,6 +28,8 @@ export const common = {
     offlineMessage: 'This will load as soon as you are connected again.',
   },
   errors: {
+    network: 'No connection to the server. Check your connection and try again.',
+    timeout: 'The server did not answer in time. Please try again.',
     unexpected: 'Something went wrong. Please try again.',
   },
 } as const;

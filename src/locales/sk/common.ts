@@ -6,6 +6,7 @@ export const common = {
     close: 'Zavrieť',
     continue: 'Pokračovať',
     copy: 'Kopírovať: {{label}}',
+    dismissSheet: 'Skryť panel',
     done: 'Hotovo',
     retry: 'Skúsiť znova',
     save: 'Uložiť',
@@ -27,6 +28,8 @@ export const common = {
     offlineMessage: 'Údaje sa načítajú hneď po obnovení pripojenia.',
   },
   errors: {
+    network: 'Server nie je dostupný. Skontrolujte pripojenie a skúste to znova.',
+    timeout: 'Server neodpovedal včas. Skúste to znova.',
     unexpected: 'Niečo sa pokazilo. Skúste to znova.',
   },
 } as const;
