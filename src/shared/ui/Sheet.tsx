@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,21 +50,25 @@ function Handle(): ReactElement {
   );
 }
 
-export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+function SheetModal({ isOpen, onClose, title, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     const modal = modalRef.current;
+    isPresentedRef.current = true;
     modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
+      closeSheet();
       return true;
     });
     return () => {
+      isPresentedRef.current = false;
       subscription.remove();
       Keyboard.dismiss();
       modal?.dismiss();
@@ -74,7 +78,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={() => isPresentedRef.current && onClose()}
       stackBehavior="push"
       // The default merges the content into one screen reader element on iOS.
       accessible={false}
@@ -108,4 +112,14 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Mounts a new modal for each opening, because a BottomSheetModal ignores present() after a redundant dismiss(). */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const [history, setHistory] = useState({ wasOpen: false, openCount: 0 });
+  if (props.isOpen !== history.wasOpen) {
+    setHistory({ wasOpen: props.isOpen, openCount: history.openCount + (props.isOpen ? 1 : 0) });
+  }
+
+  return history.openCount > 0 ? <SheetModal key={history.openCount} {...props} /> : null;
 }
