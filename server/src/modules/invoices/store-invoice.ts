@@ -1,0 +1,131 @@
+import { and, eq } from 'drizzle-orm';
+import { v7 as createTimeOrderedUuid } from 'uuid';
+import type { InspectedDocument } from '../../adapters/document-processor/document-processor.js';
+import type { Queryable, Transaction } from '../../infrastructure/database/database.js';
+import { NotFoundError } from '../../infrastructure/http/api-error.js';
+import { createUnparseableInspection } from '../../peppol/ubl/inspection.js';
+import { createDocumentColumns, createKey, type DocumentColumns } from './document-columns.js';
+import { createSearchText } from './search-text.js';
+import { invoices, type InvoiceRow } from './tables.js';
+
+/** What identifies a delivery. A redelivery repeats all four values. */
+export interface Delivery {
+  companyId: string;
+  peppolMessageId: string;
+  senderPeppolId: string;
+  /** Null for an oversized document, which is never loaded. */
+  payloadSha256: string | null;
+}
+
+export interface NewInvoice extends Delivery {
+  receivedAt: Date;
+  xmlPath: string;
+  ruleRelease: string;
+  document: InspectedDocument;
+}
+
+const paymentGroupColumns = {
+  paymentGroupId: invoices.paymentGroupId,
+  paymentStatus: invoices.paymentStatus,
+  paymentStatusChangedAt: invoices.paymentStatusChangedAt,
+  paidAt: invoices.paidAt,
+  paidBy: invoices.paidBy,
+  paymentStartedAt: invoices.paymentStartedAt,
+  paymentStartedBy: invoices.paymentStartedBy,
+};
+
+function getDeliveryKey({ peppolMessageId, senderPeppolId, payloadSha256 }: Delivery): string {
+  return createKey(peppolMessageId, senderPeppolId, payloadSha256);
+}
+
+/** Returns the payment columns of an earlier identical copy. */
+async function findPaymentGroup(
+  tx: Transaction,
+  companyId: string,
+  { isPaymentTracked, duplicateKey, contentSha256 }: DocumentColumns,
+): Promise<Pick<InvoiceRow, keyof typeof paymentGroupColumns> | undefined> {
+  if (!isPaymentTracked) return undefined;
+  const [paymentGroup] = await tx
+    .select(paymentGroupColumns)
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.companyId, companyId),
+        eq(invoices.duplicateKey, duplicateKey),
+        eq(invoices.contentSha256, contentSha256),
+        invoices.isPaymentTracked.getSQL(),
+      ),
+    )
+    .limit(1);
+  return paymentGroup;
+}
+
+async function insertRow(
+  tx: Transaction,
+  values: Delivery & Omit<typeof invoices.$inferInsert, 'id' | 'deliveryKey' | 'paymentGroupId'>,
+): Promise<string | null> {
+  // A time-ordered ID keeps documents of the same millisecond in their order of arrival.
+  const id = createTimeOrderedUuid();
+  const [row] = await tx
+    .insert(invoices)
+    .values({ id, paymentGroupId: id, deliveryKey: getDeliveryKey(values), ...values })
+    .onConflictDoNothing({ target: [invoices.companyId, invoices.deliveryKey] })
+    .returning({ id: invoices.id });
+  return row?.id ?? null;
+}
+
+export async function isDeliveryStored(db: Queryable, delivery: Delivery): Promise<boolean> {
+  const isSameDelivery = and(
+    eq(invoices.companyId, delivery.companyId),
+    eq(invoices.deliveryKey, getDeliveryKey(delivery)),
+  );
+  return (await db.$count(invoices, isSameDelivery)) > 0;
+}
+
+/** Inserts an uncharged invoice and returns its ID, or null for a redelivery. The caller holds the company lock. */
+export async function insertInvoice(tx: Transaction, { document, ...values }: NewInvoice): Promise<string | null> {
+  const documentColumns = createDocumentColumns(document, values.senderPeppolId);
+  const paymentGroup = await findPaymentGroup(tx, values.companyId, documentColumns);
+  return insertRow(tx, { ...values, ...documentColumns, ...paymentGroup });
+}
+
+/** Lists a document that is too large to load, free of charge. Returns null if it is already listed. */
+export function insertOversizedInvoice(
+  tx: Transaction,
+  values: Omit<Delivery, 'payloadSha256'> & { receivedAt: Date },
+): Promise<string | null> {
+  const emptyInspection = createUnparseableInspection('processing_failed');
+  return insertRow(tx, {
+    ...values,
+    ...emptyInspection,
+    documentType: 'oversized',
+    unparseableReason: null,
+    payloadSha256: null,
+    searchText: createSearchText(emptyInspection, values.senderPeppolId),
+    feeCharged: true,
+    isCorrection: false,
+    isPaymentTracked: false,
+  });
+}
+
+/**
+ * Replaces the values read from a reprocessed document, and keeps its fee and paid status. The caller holds the company
+ * lock, and after the commit deletes the file at the returned obsoletePdfPath.
+ */
+export async function updateInvoiceDocument(
+  tx: Transaction,
+  invoiceId: string,
+  { document, ruleRelease }: Pick<NewInvoice, 'document' | 'ruleRelease'>,
+): Promise<{ obsoletePdfPath: string | null }> {
+  const [invoice] = await tx.select().from(invoices).where(eq(invoices.id, invoiceId)).for('no key update');
+  if (!invoice) throw new NotFoundError('invoice', invoiceId);
+
+  const documentColumns = createDocumentColumns(document, invoice.senderPeppolId);
+  const hasPaymentState = invoice.isPaymentTracked || invoice.paymentStatusChangedAt !== null;
+  const paymentGroup = hasPaymentState ? undefined : await findPaymentGroup(tx, invoice.companyId, documentColumns);
+  await tx
+    .update(invoices)
+    .set({ ...documentColumns, ...paymentGroup, ruleRelease, pdfPath: null })
+    .where(eq(invoices.id, invoiceId));
+  return { obsoletePdfPath: invoice.pdfPath };
+}

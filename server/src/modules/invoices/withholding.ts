@@ -1,0 +1,25 @@
+import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { InvoiceRow } from './tables.js';
+
+type PublicFields = Pick<InvoiceRow, 'id' | 'companyId' | 'receivedAt'>;
+
+export type UnchargedInvoice = PublicFields & { feeCharged: false };
+
+/**
+ * The condition of every query that filters, counts, sums, links or exports by content. `table` is `invoices` or an
+ * alias of it.
+ */
+export function isChargedInvoiceOf(
+  table: { companyId: Column; feeCharged: Column },
+  companyId: string | SQLWrapper,
+): SQL {
+  return sql`${table.companyId} = ${companyId} and ${table.feeCharged}`;
+}
+
+/** Every row that was selected without isChargedInvoiceOf passes through this function. */
+export function withholdUnchargedContent<Row extends PublicFields & { feeCharged: boolean }>(
+  row: Row,
+): (Row & { feeCharged: true }) | UnchargedInvoice {
+  if (row.feeCharged) return { ...row, feeCharged: true };
+  return { id: row.id, companyId: row.companyId, receivedAt: row.receivedAt, feeCharged: false };
+}
