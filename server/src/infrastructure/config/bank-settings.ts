@@ -4,6 +4,8 @@ import { secretSchema } from './setting-schemas.js';
 
 export const CAMT_MESSAGE_TYPES = ['camt.052', 'camt.053', 'camt.054'] as const;
 
+export type CamtMessageType = (typeof CAMT_MESSAGE_TYPES)[number];
+
 export const bankSettings = {
   BANK_IBAN: z
     .string()
