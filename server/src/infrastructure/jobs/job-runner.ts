@@ -58,6 +58,8 @@ async function runPool({ db, handlers, concurrency, logger, stopSignal }: PoolOp
       events,
       pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
+      // Only with batching does stop() wait until the results of finished jobs are written.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       // Its messages repeat job errors without redaction; createTaskList logs those.
       logger: new WorkerLogger(() => () => {}),
     });
