@@ -7,6 +7,11 @@ CREATE TYPE "public"."unparseable_reason" AS ENUM('malformed', 'dtd_not_allowed'
 CREATE TYPE "public"."validation" AS ENUM('valid', 'warnings', 'invalid');--> statement-breakpoint
 CREATE TYPE "public"."auth_provider" AS ENUM('email', 'apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('sk', 'en');--> statement-breakpoint
+CREATE TYPE "public"."camt_message_type" AS ENUM('camt.052', 'camt.053', 'camt.054');--> statement-breakpoint
+CREATE TYPE "public"."claim_reason" AS ENUM('reported_by_user', 'closing_refund', 'reversal', 'no_reference', 'no_matching_symbol', 'company_closed', 'not_in_crediting_feed', 'possible_duplicate');--> statement-breakpoint
+CREATE TYPE "public"."claim_status" AS ENUM('open', 'resolved');--> statement-breakpoint
+CREATE TYPE "public"."top_up_status" AS ENUM('awaiting', 'credited', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."wallet_transaction_type" AS ENUM('topup', 'fee', 'refund', 'adjustment');--> statement-breakpoint
 CREATE TABLE "administrator_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"command" text NOT NULL,
@@ -136,6 +141,70 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"deduplication_key" text NOT NULL,
+	"reference" text,
+	"message_type" "camt_message_type" NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"variable_symbol" text,
+	"is_reversal" boolean NOT NULL,
+	"booked_on" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bank_entries_deduplication_key_unique" UNIQUE("deduplication_key"),
+	CONSTRAINT "bank_entries_amount_positive" CHECK ("bank_entries"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reason" "claim_reason" NOT NULL,
+	"status" "claim_status" DEFAULT 'open' NOT NULL,
+	"company_id" uuid,
+	"top_up_id" uuid,
+	"bank_entry_id" uuid,
+	"paid_on" date NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "claims_bank_entry_unique" UNIQUE("bank_entry_id"),
+	CONSTRAINT "claims_amount_positive" CHECK ("claims"."amount_cents" > 0),
+	CONSTRAINT "claims_resolved_at" CHECK (("claims"."status" = 'resolved') = ("claims"."resolved_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "top_ups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"variable_symbol" text NOT NULL,
+	"status" "top_up_status" DEFAULT 'awaiting' NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"credited_at" timestamp (3) with time zone,
+	CONSTRAINT "top_ups_variable_symbol_unique" UNIQUE("variable_symbol"),
+	CONSTRAINT "top_ups_idempotency_key_unique" UNIQUE("company_id","idempotency_key"),
+	CONSTRAINT "top_ups_amount_range" CHECK ("top_ups"."amount_cents" between 1000 and 100000 and "top_ups"."amount_cents" % 100 = 0),
+	CONSTRAINT "top_ups_variable_symbol_format" CHECK ("top_ups"."variable_symbol" ~ '^[1-9][0-9]{9}$'),
+	CONSTRAINT "top_ups_credited_at" CHECK (("top_ups"."status" = 'credited') = ("top_ups"."credited_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"type" "wallet_transaction_type" NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"invoice_id" uuid,
+	"top_up_id" uuid,
+	"bank_entry_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_transactions_one_fee_per_invoice" UNIQUE("invoice_id"),
+	CONSTRAINT "wallet_transactions_one_credit_per_bank_entry" UNIQUE("bank_entry_id"),
+	CONSTRAINT "wallet_transactions_amount_sign" CHECK (case "wallet_transactions"."type" when 'topup' then "wallet_transactions"."amount_cents" > 0 when 'fee' then "wallet_transactions"."amount_cents" <= 0
+        when 'refund' then "wallet_transactions"."amount_cents" < 0 else "wallet_transactions"."amount_cents" <> 0 end),
+	CONSTRAINT "wallet_transactions_credit_has_entry" CHECK (("wallet_transactions"."type" = 'topup') = ("wallet_transactions"."bank_entry_id" is not null)),
+	CONSTRAINT "wallet_transactions_invoice_on_fee" CHECK ("wallet_transactions"."invoice_id" is null or "wallet_transactions"."type" = 'fee')
+);
+--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +213,14 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_payment_started_by_users_id_fk" 
 ALTER TABLE "payment_reminders" ADD CONSTRAINT "payment_reminders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_emails" ADD CONSTRAINT "user_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_top_up_id_top_ups_id_fk" FOREIGN KEY ("top_up_id") REFERENCES "public"."top_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_bank_entry_id_bank_entries_id_fk" FOREIGN KEY ("bank_entry_id") REFERENCES "public"."bank_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_top_up_id_top_ups_id_fk" FOREIGN KEY ("top_up_id") REFERENCES "public"."top_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_bank_entry_id_bank_entries_id_fk" FOREIGN KEY ("bank_entry_id") REFERENCES "public"."bank_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "companies_registered_peppol_id_unique" ON "companies" USING btree ("peppol_id") WHERE "companies"."status" in ('active', 'suspended');--> statement-breakpoint
 CREATE INDEX "memberships_company_id_index" ON "memberships" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("company_id","received_at","id");--> statement-breakpoint
@@ -160,4 +237,10 @@ CREATE INDEX "invoices_correction_index" ON "invoices" USING btree ("company_id"
 CREATE INDEX "invoices_paid_by_index" ON "invoices" USING btree ("paid_by") WHERE "invoices"."paid_by" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_payment_started_by_index" ON "invoices" USING btree ("payment_started_by") WHERE "invoices"."payment_started_by" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "user_emails_user_id_index" ON "user_emails" USING btree ("user_id");
+CREATE INDEX "user_emails_user_id_index" ON "user_emails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bank_entries_variable_symbol_index" ON "bank_entries" USING btree ("variable_symbol");--> statement-breakpoint
+CREATE INDEX "claims_top_up_index" ON "claims" USING btree ("top_up_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_one_open_per_top_up" ON "claims" USING btree ("top_up_id") WHERE "claims"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "top_ups_awaiting_index" ON "top_ups" USING btree ("expires_at") WHERE "top_ups"."status" = 'awaiting';--> statement-breakpoint
+CREATE INDEX "wallet_transactions_company_index" ON "wallet_transactions" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "wallet_transactions_top_up_index" ON "wallet_transactions" USING btree ("top_up_id") WHERE "wallet_transactions"."top_up_id" is not null;

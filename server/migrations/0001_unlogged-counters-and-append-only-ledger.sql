@@ -5,3 +5,7 @@ BEGIN
   RAISE EXCEPTION 'wallet_transactions is append-only, received %', TG_OP;
 END
 $$;
+--> statement-breakpoint
+CREATE TRIGGER "wallet_transactions_append_only"
+BEFORE DELETE OR TRUNCATE OR UPDATE OF "id", "company_id", "type", "amount_cents", "top_up_id", "bank_entry_id", "created_at"
+ON "wallet_transactions" FOR EACH STATEMENT EXECUTE FUNCTION "refuse_ledger_change"();
