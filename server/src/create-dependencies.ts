@@ -1,3 +1,4 @@
+import { createWorkerDocumentProcessor } from './adapters/document-processor/worker-document-processor.js';
 import { createDirectoryStore } from './adapters/file-store/directory-store.js';
 import { createFileStore } from './adapters/file-store/file-store.js';
 import { createSmtpMailSender } from './adapters/mail/smtp-mail-sender.js';
@@ -16,6 +17,7 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
   const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   const db = createDatabase(createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger));
   const cipher = createCipher(config.ENCRYPTION_KEYS);
+  const documentProcessor = overrides.documentProcessor ?? createWorkerDocumentProcessor();
 
   return {
     config,
@@ -23,11 +25,13 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
     logger,
     db,
     cipher,
+    documentProcessor,
     metrics: createMetrics(),
     accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
     fileStore: overrides.fileStore ?? createFileStore(createDirectoryStore(config.FILE_STORE_DIRECTORY), cipher),
     mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     async close() {
+      await documentProcessor.close();
       await db.$client.end();
     },
   };

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { DocumentProcessor } from './adapters/document-processor/document-processor.js';
 import type { FileStore } from './adapters/file-store/file-store.js';
 import type { MailSender } from './adapters/mail/mail-sender.js';
 import type { Cipher } from './infrastructure/cipher.js';
@@ -17,6 +18,7 @@ export interface Dependencies {
   db: Database;
   cipher: Cipher;
   accessTokens: AccessTokens;
+  documentProcessor: DocumentProcessor;
   fileStore: FileStore;
   mailSender: MailSender;
   close(): Promise<void>;

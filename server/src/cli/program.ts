@@ -1,8 +1,12 @@
 import type { Command } from 'commander';
 import type { CommandContext } from './command-context.js';
+import { registerInspectInvoiceCommand } from './inspect-invoice.js';
 import { registerMigrateCommand } from './migrate.js';
 
-const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => void)[] = [registerMigrateCommand];
+const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => void)[] = [
+  registerInspectInvoiceCommand,
+  registerMigrateCommand,
+];
 
 export function registerCommands(program: Command, context: CommandContext): Command {
   for (const register of COMMAND_REGISTRATIONS) register(program, context);

@@ -1,6 +1,6 @@
 import type { Attachment, DocumentFields } from '../../peppol/ubl/document-fields.js';
 import type { Inspection } from '../../peppol/ubl/inspection.js';
-import type { RuleRelease } from '../../peppol/validation/rule-release.js';
+import type { ReleaseName } from '../../peppol/validation/releases.js';
 
 export interface Payload {
   /** The exact bytes to store. */
@@ -24,10 +24,10 @@ export type ProcessedDocument = Payload & InspectedDocument;
  */
 export interface DocumentProcessor {
   /** An unparseable document resolves, with `documentType: 'unparseable'`. */
-  processResponse(rawResponse: Uint8Array, release: RuleRelease): Promise<ProcessedDocument>;
+  processResponse(rawResponse: Uint8Array, release: ReleaseName): Promise<ProcessedDocument>;
   /** Does not parse the XML, so it succeeds for a document on which processResponse times out. */
   extractPayload(rawResponse: Uint8Array): Promise<Payload>;
-  inspectXml(xml: Uint8Array, release: RuleRelease): Promise<InspectedDocument>;
+  inspectXml(xml: Uint8Array, release: ReleaseName): Promise<InspectedDocument>;
   readFields(xml: Uint8Array): Promise<DocumentFields>;
   renderPdf(xml: Uint8Array): Promise<Uint8Array>;
   /** Resolves to null if the document has no attachment at `index`. */

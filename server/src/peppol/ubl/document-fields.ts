@@ -139,6 +139,8 @@ export const documentFieldsSchema = z.object({
   notes: z.array(z.string()),
   payment: paymentSchema,
   lines: z.array(lineSchema),
+  /** The number of lines beyond the limit on `lines`. The totals include them. */
+  omittedLineCount: z.int(),
   allowanceCharges: z.array(allowanceChargeSchema),
   vatSubtotals: z.array(vatSubtotalSchema),
   totals: totalsSchema,
@@ -146,6 +148,7 @@ export const documentFieldsSchema = z.object({
 });
 
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
+export type DocumentHeader = Omit<DocumentFields, 'lines' | 'omittedLineCount'>;
 export type Address = z.infer<typeof addressSchema>;
 export type Party = z.infer<typeof partySchema>;
 export type Period = z.infer<typeof periodSchema>;

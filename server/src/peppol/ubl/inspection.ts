@@ -1,3 +1,4 @@
+import type { Finding } from '../validation/evaluate-rules.js';
 import type { AttachmentMetadata, ReferencedInvoice, VatSubtotal } from './document-fields.js';
 
 export const PAYMENT_DISABLED_REASONS = [
@@ -27,11 +28,6 @@ export const UNPARSEABLE_REASONS = [
 
 export type UnparseableReason = (typeof UNPARSEABLE_REASONS)[number];
 
-export interface InspectionFinding {
-  id: string;
-  flag: 'fatal' | 'warning';
-}
-
 /** The values that are stored for a document. The amounts of a credit note are negated, VAT subtotals included. */
 export interface Inspection {
   documentType: 'invoice' | 'credit_note' | 'unparseable';
@@ -57,7 +53,7 @@ export interface Inspection {
   attachments: AttachmentMetadata[];
   validation: 'valid' | 'warnings' | 'invalid';
   /** Distinct by ID, and sorted by ID. */
-  findings: InspectionFinding[];
+  findings: Finding[];
   unparseableReason: UnparseableReason | null;
 }
 
