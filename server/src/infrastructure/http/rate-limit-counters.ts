@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import { cacheStatement, getSingleRow, type Queryable } from '../database/database.js';
 import { rateLimitCounters } from '../tables.js';
 import type { Clock } from '../time.js';
@@ -9,6 +9,11 @@ export interface RateLimit {
   name: string;
   maxHitCount: number;
   windowMs: number;
+}
+
+/** A key can hold an email or client address, so only its hash is stored. */
+function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('base64url');
 }
 
 const getCountStatement = cacheStatement((db) => {
@@ -28,7 +33,7 @@ const getCountStatement = cacheStatement((db) => {
     .prepare('count_rate_limit_hit');
 });
 
-/** Counts one hit in a fixed window that all processes share. `key` is stored hashed, as it can be an address. */
+/** Counts one hit in a fixed window that all processes share. */
 export async function countHit(
   db: Queryable,
   clock: Clock,
@@ -38,7 +43,7 @@ export async function countHit(
   const now = clock.now();
   const { hitCount, resetsAt } = getSingleRow(
     await getCountStatement(db).execute({
-      key: createHash('sha256').update(key).digest('base64url'),
+      key: hashKey(key),
       now,
       resetsAt: new Date(now.getTime() + windowMs),
     }),
@@ -55,6 +60,10 @@ export function createRateLimitError(limitName: string, remainingMs: number): Ap
 export async function consumeRateLimit(db: Queryable, clock: Clock, limit: RateLimit, subject: string): Promise<void> {
   const { hitCount, remainingMs } = await countHit(db, clock, `${limit.name}:${subject}`, limit.windowMs);
   if (hitCount > limit.maxHitCount) throw createRateLimitError(limit.name, remainingMs);
+}
+
+export async function resetRateLimit(db: Queryable, limit: RateLimit, subject: string): Promise<void> {
+  await db.delete(rateLimitCounters).where(eq(rateLimitCounters.key, hashKey(`${limit.name}:${subject}`)));
 }
 
 export async function deleteExpiredRateLimitCounters(db: Queryable, clock: Clock): Promise<void> {
