@@ -15,6 +15,7 @@ export const invoices = {
     closedTitle: 'This company is closed',
     closedMessage: 'Export its invoices before they are deleted.',
     exportAll: 'Export',
+    showOlder: 'Show older invoices',
     nextPageFailed: 'Older invoices could not be loaded.',
     peppolId: 'Your Peppol ID',
   },
@@ -69,7 +70,6 @@ export const invoices = {
     superseded: 'Invoice {{name}} was changed later by someone else, so their change stays.',
     by: 'Marked paid by {{email}}, {{time}}',
     at: 'Marked paid {{time}}',
-    unsent: 'This change has not been sent yet.',
   },
   detail: {
     title: 'Invoice',
@@ -135,7 +135,7 @@ export const invoices = {
       iban_missing: 'The invoice has no IBAN. Ask the supplier where to pay.',
       iban_invalid: 'The account on the invoice is not a valid IBAN. Check it with the supplier.',
       currency_not_eur: 'Pay works in euros only. Copy the IBAN into your bank app.',
-      unreadable: 'The payment details could not be read.',
+      unreadable: 'The amount to pay could not be read.',
     },
     alreadyPaid: 'This invoice has just been marked paid. Do not pay it again.',
     confirmTitle: 'Before you pay',
@@ -151,8 +151,7 @@ export const invoices = {
     },
     openLink: 'Open payment link',
     returnTitle: 'Did you pay?',
-    returnMessage:
-      'Invoice {{name}} from {{supplier}}. Mark it paid only if you confirmed the payment in your bank app.',
+    returnMessage: '{{name}}\n\nMark it paid only if you confirmed the payment in your bank app.',
     notYet: 'Not yet',
   },
   warnings: {
@@ -186,8 +185,6 @@ export const invoices = {
     open: 'Open',
     openLabel: 'Open {{fileName}}',
     unavailable: 'The PDF could not be loaded. These are the details from the XML.',
-    pageCount_one: '{{count}} page',
-    pageCount_other: '{{count}} pages',
   },
   attachments: {
     title: 'Attachments',
@@ -197,7 +194,6 @@ export const invoices = {
   fields: {
     title: 'Invoice details',
     description: 'Parties, items and VAT from the XML',
-    document: 'Document',
     number: 'Number',
     issueDate: 'Issue date',
     deliveryDate: 'Delivery date',
@@ -220,6 +216,7 @@ export const invoices = {
     phone: 'Phone',
     lines: 'Items',
     showMoreLines: 'Show more ({{count}})',
+    omittedLines: 'Further items ({{count}}) are only in the XML file.',
     vatRate: 'VAT {{rate}} %',
     vatBreakdown: 'VAT summary',
     taxBase: 'Base {{amount}}',

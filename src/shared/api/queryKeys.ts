@@ -8,6 +8,7 @@ const getWalletKey = (companyId: string) => [...getCompanyKey(companyId), 'walle
 export const queryKeys = {
   getUserKey: () => ['user'] as const,
   getCompaniesKey: () => ['companies'] as const,
+  getPushPermissionKey: () => ['pushPermission'] as const,
   getServiceInfoKey: () => ['serviceInfo'] as const,
   getReceivedInvitesKey: () => ['receivedInvites'] as const,
   getInvoiceCountsKey: () => ['invoiceCounts'] as const,
@@ -24,6 +25,8 @@ export const queryKeys = {
   getInvoiceKey: (companyId: string, invoiceId: string) => [...getInvoicesKey(companyId), 'detail', invoiceId] as const,
   getInvoiceFieldsKey: (companyId: string, invoiceId: string) =>
     [...getInvoicesKey(companyId), 'fields', invoiceId] as const,
+  getInvoicePdfKey: (companyId: string, invoiceId: string) => [...getCompanyKey(companyId), 'pdf', invoiceId] as const,
+  getOpenedPaymentKey: () => ['openedPayment'] as const,
 
   getWalletKey,
   getTransactionsKey: (companyId: string) => [...getWalletKey(companyId), 'transactions'] as const,

@@ -3,7 +3,7 @@ import type { Api } from './createSessionClient';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './schemas';
 
-type ResourceQuery<Data> = ReturnType<typeof queryOptions<Data>>;
+export type ResourceQuery<Data> = ReturnType<typeof queryOptions<Data>>;
 
 /** Returns the options of a query whose data is the response body of GET path. */
 export function getResourceQuery<Data>(api: Api, queryKey: readonly unknown[], path: string): ResourceQuery<Data> {

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Fragment, type ReactElement } from 'react';
+import { InboxScreen } from '../features/invoices/screens/InboxScreen';
+import { useActiveCompany } from '../providers/active-company/useActiveCompany';
+import type { TabParamList } from '../shared/navigation/routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const company = useActiveCompany();
+  const isOwner = company.role === 'owner';
+  return (
+    // The key gives each company new screens, so no search text or scroll offset carries over.
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Fragment key={company.id}>{children}</Fragment>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+    </Tab.Navigator>
+  );
+}

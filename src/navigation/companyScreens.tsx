@@ -1,0 +1,15 @@
+import { InvoiceDetailScreen } from '../features/invoices/screens/InvoiceDetailScreen';
+import { InvoiceFieldsScreen } from '../features/invoices/screens/InvoiceFieldsScreen';
+import { InvoicePdfScreen } from '../features/invoices/screens/InvoicePdfScreen';
+import { RootStack } from './RootStack';
+import { TabNavigator } from './TabNavigator';
+
+/** The screens that exist only while a company is active. Tabs must stay first. */
+export const companyScreens = (
+  <>
+    <RootStack.Screen name="Tabs" component={TabNavigator} />
+    <RootStack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+    <RootStack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+    <RootStack.Screen name="InvoiceFields" component={InvoiceFieldsScreen} />
+  </>
+);
