@@ -5,6 +5,10 @@ export interface AppleCredential {
   authorizationCode: string;
 }
 
+/** What the API needs to verify a sign-in with Apple or Google. */
+export type ProviderCredential =
+  ({ provider: 'apple'; nonce: string } & AppleCredential) | { provider: 'google'; identityToken: string };
+
 export interface IdentityButtonProps {
   /** The official native buttons draw their own text and use label for accessibility only. */
   label: string;

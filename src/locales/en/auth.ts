@@ -1,1 +1,41 @@
-export const auth = {} as const;
+export const auth = {
+  appName: 'Prijato',
+  headline: 'Your e-invoices,\nready to pay.',
+  subline: 'Receive Peppol invoices and pay them in your bank app without retyping.',
+  continueWithEmail: 'Continue with email',
+  continueWithApple: 'Continue with Apple',
+  continueWithGoogle: 'Continue with Google',
+  privacy: 'No password. No ads. Encrypted data.',
+  sessionEnded: 'Your session has ended. Sign in again.',
+  providerFailed: 'Sign-in did not finish. Try again, or continue with email.',
+  illustration: { due: 'Due {{date}}', unpaid: 'Unpaid', paid: 'Paid', valid: 'Valid' },
+  email: {
+    screenTitle: 'Sign in',
+    title: 'What is your email?',
+    description: 'We will send you a 6-digit code. If you are new here, it also creates your account.',
+    label: 'Email',
+    placeholder: 'name@company.sk',
+    invalid: 'Enter an email address such as name@company.sk.',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Enter the code',
+    description: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    providerDescription:
+      'To confirm that the address is yours, we sent a 6-digit code to the email of the account that you chose.',
+    label: '6-digit code',
+    retry: 'Check the code again',
+    resend: 'Send a new code',
+    resendIn: 'You can ask for a new code in {{time}}',
+    resent: 'A new code is on its way',
+    locked: 'Too many tries. You can try again in {{time}}.',
+    spamHint: 'No email? Look in your spam folder.',
+  },
+  addEmail: {
+    screenTitle: 'Add an email',
+    title: 'Add another address',
+    description:
+      'Invitations sent to this address will reach your account, and you can use it to prove that a company is yours.',
+    added: '{{email}} was added',
+  },
+} as const;

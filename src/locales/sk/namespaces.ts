@@ -1,3 +1,4 @@
+import { app } from './app';
 import { auth } from './auth';
 import { common } from './common';
 import { companies } from './companies';
@@ -7,4 +8,4 @@ import { members } from './members';
 import { settings } from './settings';
 import { wallet } from './wallet';
 
-export const sk = { auth, common, companies, export: exportTexts, invoices, members, settings, wallet } as const;
+export const sk = { app, auth, common, companies, export: exportTexts, invoices, members, settings, wallet } as const;

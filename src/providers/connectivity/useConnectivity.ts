@@ -1,13 +1,14 @@
-import { createContext } from 'react';
-import { useRequiredContext } from '../useRequiredContext';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 interface Connectivity {
   /** False when the phone has no network or the server cannot be reached. */
   isOnline: boolean;
 }
 
-export const ConnectivityContext = createContext<Connectivity | null>(null);
+const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const getSnapshot = () => onlineManager.isOnline();
 
 export function useConnectivity(): Connectivity {
-  return useRequiredContext(ConnectivityContext, 'ConnectivityContext');
+  return { isOnline: useSyncExternalStore(subscribe, getSnapshot) };
 }

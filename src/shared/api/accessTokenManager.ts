@@ -8,6 +8,7 @@ export interface AccessTokenManager {
   discardAccessToken(rejectedToken: string): void;
   /** Makes every later getAccessToken call reject, and returns the latest refresh token. */
   close(): string;
+  isClosed(): boolean;
 }
 
 interface AccessTokenManagerOptions {
@@ -59,5 +60,6 @@ export function createAccessTokenManager(options: AccessTokenManagerOptions): Ac
       isClosed = true;
       return refreshToken;
     },
+    isClosed: () => isClosed,
   };
 }

@@ -1,11 +1,11 @@
-import { z } from 'zod/mini';
+import { z } from 'zod';
 
 const errorBodySchema = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),
-    fieldErrors: z.optional(z.record(z.string(), z.string())),
-    retryAfterSeconds: z.optional(z.number()),
+    fieldErrors: z.record(z.string(), z.string()).optional(),
+    retryAfterSeconds: z.number().optional(),
   }),
 });
 

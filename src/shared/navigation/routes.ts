@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProviderCredential } from '../../services/identityService';
 import type { InvoiceFilter } from '../api/schemas';
 
 export type TabParamList = {
@@ -14,6 +15,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string; resendAfterSeconds: number };
+  SignInProviderCode: { credential: ProviderCredential };
 
   CompanyPicker: undefined;
   CompanySetup: { companyId?: string } | undefined;

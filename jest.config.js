@@ -1,0 +1,39 @@
+const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
+
+// These packages are published as untranspiled modules.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@formatjs',
+  '@gorhom',
+  '@shopify/flash-list',
+  'nativewind',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-worklets/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/src/testing/emptyStyleSheet.ts',
+      // Metro resolves all three to the package's source. A mix of builds has two gesture registries.
+      '^react-native-gesture-handler$': GESTURE_HANDLER_SOURCE,
+      '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
+    },
+  };
+}
+
+// The first test of a file also loads React Native, which takes several seconds with a cold cache.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,4 @@
+/** Native modules reject with an Error that has a string `code`. */
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}

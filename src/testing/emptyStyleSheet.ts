@@ -1,0 +1,2 @@
+// Jest maps global.css to this module.
+export {};

@@ -1,0 +1,57 @@
+import { AppState, Platform } from 'react-native';
+
+function createPhoneState() {
+  return {
+    isConnected: true,
+    hasBankApp: true,
+    /** Every link that was offered to bank apps, oldest first. */
+    offeredBankLinks: [] as string[],
+    notificationPermission: 'granted' as 'granted' | 'denied' | 'undetermined',
+    /** The user's answer to the system's notification prompt. */
+    allowsNotifications: true,
+    /** The payload of the notification whose tap launched the app. */
+    launchPayload: null as object | null,
+    keychain: new Map<string, string>(),
+    /** File content by URI. */
+    files: new Map<string, string>(),
+  };
+}
+
+/** The state behind the mocked native modules. Tests set and read it directly. */
+export const phone = createPhoneState();
+
+type PhoneEvent = 'appState' | 'network' | 'pushReceived' | 'pushOpened' | 'pushToken';
+
+const listeners = new Set<{ event: PhoneEvent; listener: (value: never) => void }>();
+
+export function addPhoneListener(event: PhoneEvent, listener: (value: never) => void) {
+  const subscription = { event, listener };
+  listeners.add(subscription);
+  return { remove: () => void listeners.delete(subscription) };
+}
+
+export function emitPhoneEvent(event: PhoneEvent, value: unknown) {
+  for (const subscription of [...listeners]) {
+    if (subscription.event === event) subscription.listener(value as never);
+  }
+}
+
+export function offerBankLink(url: string) {
+  phone.offeredBankLinks.push(url);
+  return phone.hasBankApp;
+}
+
+export function setAndroidApiLevel(apiLevel: number) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+}
+
+export function resetPhone() {
+  Object.assign(phone, createPhoneState());
+  if (Platform.OS === 'android') setAndroidApiLevel(35);
+  AppState.currentState = 'active';
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((type, listener) =>
+      type === 'change' ? addPhoneListener('appState', listener) : { remove: () => {} },
+    );
+}
