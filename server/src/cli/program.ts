@@ -1,7 +1,9 @@
 import type { Command } from 'commander';
+import { registerBankCommands } from './bank-commands.js';
 import type { CommandContext } from './command-context.js';
 import { registerInspectInvoiceCommand } from './inspect-invoice.js';
 import { registerMigrateCommand } from './migrate.js';
+import { registerWalletCommands } from './wallet-commands.js';
 
 const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => void)[] = [
   registerInspectInvoiceCommand,
