@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { centsColumn, timestampColumn } from '../../infrastructure/database/columns.js';
 import type { AttachmentMetadata, ReferencedInvoice, VatSubtotal } from '../../peppol/ubl/document-fields.js';
-import { PAYMENT_DISABLED_REASONS, UNPARSEABLE_REASONS, type InspectionFinding } from '../../peppol/ubl/inspection.js';
+import { PAYMENT_DISABLED_REASONS, UNPARSEABLE_REASONS, type Inspection } from '../../peppol/ubl/inspection.js';
 import { companies } from '../companies/tables.js';
 import { users } from '../users/tables.js';
 
@@ -73,7 +73,7 @@ export const invoices = pgTable(
     isCorrection: boolean().notNull(),
 
     validation: validationEnum().notNull(),
-    findings: jsonb().$type<InspectionFinding[]>().notNull(),
+    findings: jsonb().$type<Inspection['findings']>().notNull(),
     ruleRelease: text(),
     unparseableReason: unparseableReasonEnum(),
 

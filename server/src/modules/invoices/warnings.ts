@@ -1,0 +1,50 @@
+import { and, desc, eq, exists, max, ne, not, sql, type SQL } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Queryable } from '../../infrastructure/database/database.js';
+import { invoices } from './tables.js';
+import { isChargedInvoiceOf } from './withholding.js';
+
+// Warnings are computed on each read, because marking one invoice paid changes those of the supplier's later ones.
+// The conditions relate `other` to the row of `invoices` in the enclosing query.
+const other = alias(invoices, 'other');
+
+const isVisible = isChargedInvoiceOf(other, invoices.companyId);
+
+const isEarlierFromSupplier = and(
+  isVisible,
+  eq(other.senderPeppolId, invoices.senderPeppolId),
+  sql`(${other.receivedAt}, ${other.id}) < (${invoices.receivedAt}, ${invoices.id})`,
+);
+
+const isEarlierPayment = sql`${isEarlierFromSupplier} and ${other.paymentStatus} = 'paid' and ${other.iban} is not null`;
+
+function existsOther(...conditions: (SQL | undefined)[]): SQL<boolean> {
+  const query = new QueryBuilder()
+    .select({ one: sql`1` })
+    .from(other)
+    .where(and(...conditions));
+  return exists(query).mapWith(Boolean);
+}
+
+export const isIbanChanged = sql<boolean>`${invoices.isPaymentTracked.getSQL()} and ${invoices.iban.getSQL()} is not null
+  and not ${existsOther(isEarlierPayment, eq(other.iban, invoices.iban))} and ${existsOther(isEarlierPayment)}`;
+
+export const hasDuplicates = existsOther(
+  isVisible,
+  eq(other.duplicateKey, invoices.duplicateKey),
+  ne(other.id, invoices.id),
+);
+
+export const isFirstFromSupplier = not(existsOther(isEarlierFromSupplier)).mapWith(Boolean);
+
+/** Returns the accounts of the supplier's earlier invoices that are marked paid, most recent first. */
+export async function listPreviousIbans(db: Queryable, invoiceId: string): Promise<string[]> {
+  const rows = await db
+    .select({ iban: sql<string>`${other.iban}` })
+    .from(invoices)
+    .innerJoin(other, isEarlierPayment)
+    .where(eq(invoices.id, invoiceId))
+    .groupBy(other.iban)
+    .orderBy(desc(max(other.receivedAt)), other.iban);
+  return rows.map(({ iban }) => iban);
+}
