@@ -1,7 +1,10 @@
 import { createWorkerDocumentProcessor } from './adapters/document-processor/worker-document-processor.js';
 import { createDirectoryStore } from './adapters/file-store/directory-store.js';
 import { createFileStore } from './adapters/file-store/file-store.js';
+import { createAppleIdentityProvider } from './adapters/identity/apple-identity.js';
+import { createGoogleIdentityProvider } from './adapters/identity/google-identity.js';
 import { createSmtpMailSender } from './adapters/mail/smtp-mail-sender.js';
+import { createPlatformPushSender } from './adapters/push/platform-push-sender.js';
 import type { Dependencies } from './dependencies.js';
 import { createCipher } from './infrastructure/cipher.js';
 import type { Config } from './infrastructure/config/config.js';
@@ -30,6 +33,9 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
     accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
     fileStore: overrides.fileStore ?? createFileStore(createDirectoryStore(config.FILE_STORE_DIRECTORY), cipher),
     mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
+    pushSender: overrides.pushSender ?? createPlatformPushSender(config, clock),
+    appleIdentityProvider: createAppleIdentityProvider(config, clock),
+    googleIdentityProvider: createGoogleIdentityProvider(config, clock),
     async close() {
       await documentProcessor.close();
       await db.$client.end();

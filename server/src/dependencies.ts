@@ -1,7 +1,10 @@
 import type { Logger } from 'pino';
 import type { DocumentProcessor } from './adapters/document-processor/document-processor.js';
 import type { FileStore } from './adapters/file-store/file-store.js';
+import type { AppleIdentityProvider } from './adapters/identity/apple-identity.js';
+import type { GoogleIdentityProvider } from './adapters/identity/google-identity.js';
 import type { MailSender } from './adapters/mail/mail-sender.js';
+import type { PushSender } from './adapters/push/push-sender.js';
 import type { Cipher } from './infrastructure/cipher.js';
 import type { Config } from './infrastructure/config/config.js';
 import type { Database } from './infrastructure/database/database.js';
@@ -21,5 +24,8 @@ export interface Dependencies {
   documentProcessor: DocumentProcessor;
   fileStore: FileStore;
   mailSender: MailSender;
+  pushSender: PushSender;
+  appleIdentityProvider: AppleIdentityProvider;
+  googleIdentityProvider: GoogleIdentityProvider;
   close(): Promise<void>;
 }

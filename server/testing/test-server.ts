@@ -8,6 +8,7 @@ import { Logger, runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { dropDatabase } from '../dev/database.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
+import { createRecordingPushSender } from '../dev/recording-push-sender.js';
 import { createThrowawayDatabase } from '../dev/throwaway-database.js';
 import type { Email } from '../src/adapters/mail/mail-sender.js';
 import { createApp } from '../src/app.js';
@@ -35,11 +36,13 @@ export async function startTestServer(options: { environment?: Environment; over
   };
   const clock = createTestClock();
   const emails: Email[] = [];
+  const pushSender = createRecordingPushSender();
   const logLines: string[] = [];
   const dependencies = createDependencies(config, {
     clock,
     logger: createLogger('info', { write: (line) => void logLines.push(line) }),
     mailSender: { send: async (email) => void emails.push(email) },
+    pushSender,
     ...options.overrides,
   });
   const { db } = dependencies;
@@ -49,6 +52,7 @@ export async function startTestServer(options: { environment?: Environment; over
   beforeEach(async ({ onTestFailed }) => {
     clock.reset();
     emails.length = 0;
+    pushSender.pushes.length = 0;
     logLines.length = 0;
     await db.execute(sql`delete from rate_limit_counters; delete from graphile_worker._private_jobs`);
     onTestFailed(() => console.error(logLines.filter((line) => JSON.parse(line).level >= 40).join('')));
@@ -65,6 +69,7 @@ export async function startTestServer(options: { environment?: Environment; over
     dependencies,
     clock,
     emails,
+    pushes: pushSender.pushes,
     logLines,
 
     /** Calls the API as `user`, or anonymously for null. The access token is valid whatever the clock says. */
