@@ -5,7 +5,9 @@ CREATE TYPE "public"."payment_disabled_reason" AS ENUM('unreadable', 'self_billi
 CREATE TYPE "public"."payment_status" AS ENUM('unpaid', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."unparseable_reason" AS ENUM('malformed', 'dtd_not_allowed', 'too_deep', 'too_many_elements', 'not_ubl', 'unsupported_document_type', 'processing_failed');--> statement-breakpoint
 CREATE TYPE "public"."validation" AS ENUM('valid', 'warnings', 'invalid');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."auth_provider" AS ENUM('email', 'apple', 'google');--> statement-breakpoint
+CREATE TYPE "public"."email_code_purpose" AS ENUM('sign_in', 'add_email', 'company_ownership');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('sk', 'en');--> statement-breakpoint
 CREATE TYPE "public"."camt_message_type" AS ENUM('camt.052', 'camt.053', 'camt.054');--> statement-breakpoint
 CREATE TYPE "public"."claim_reason" AS ENUM('reported_by_user', 'closing_refund', 'reversal', 'no_reference', 'no_matching_symbol', 'company_closed', 'not_in_crediting_feed', 'possible_duplicate');--> statement-breakpoint
@@ -42,6 +44,12 @@ CREATE TABLE "companies" (
 	"wallet_balance_cents" bigint DEFAULT 0 NOT NULL,
 	"fee_cents" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"registrant_id" uuid,
+	"review_requested_at" timestamp (3) with time zone,
+	"activation_key" uuid,
+	"activation_requested_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"anonymized_at" timestamp (3) with time zone,
 	CONSTRAINT "companies_ico_format" CHECK ("companies"."ico" ~ '^[0-9]{8}$'),
 	CONSTRAINT "companies_dic_format" CHECK ("companies"."dic" ~ '^[0-9]{10}$'),
 	CONSTRAINT "companies_peppol_id_matches_dic" CHECK ("companies"."peppol_id" = '0245:' || "companies"."dic"),
@@ -57,6 +65,15 @@ CREATE TABLE "memberships" (
 	"notifications_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_user_company_unique" UNIQUE("user_id","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "participants" (
+	"peppol_id" text PRIMARY KEY NOT NULL,
+	"is_listed" boolean NOT NULL,
+	"is_receiving" boolean DEFAULT false NOT NULL,
+	"legal_name" text,
+	"official_email" text,
+	"encrypted_webhook_secret" text
 );
 --> statement-breakpoint
 CREATE TABLE "invoices" (
@@ -118,9 +135,48 @@ CREATE TABLE "payment_reminders" (
 	CONSTRAINT "payment_reminders_company_id_local_date_pk" PRIMARY KEY("company_id","local_date")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_sessionId_unique" UNIQUE("session_id"),
+	CONSTRAINT "devices_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "apple_tokens" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"identity_id" uuid,
+	"client_id" text NOT NULL,
+	"encrypted_refresh_token" text NOT NULL,
+	CONSTRAINT "apple_tokens_identityId_clientId_unique" UNIQUE("identity_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" "email_code_purpose" NOT NULL,
+	"subject" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	CONSTRAINT "email_codes_email_purpose_subject_pk" PRIMARY KEY("email","purpose","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"predecessor_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"identity_id" uuid,
+	"last_used_token_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -130,11 +186,21 @@ CREATE TABLE "user_emails" (
 	"verified_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "user_identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider" "auth_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_identities_provider_subject_unique" UNIQUE("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"auth_provider" "auth_provider" NOT NULL,
 	"language" "language" NOT NULL,
+	"active_company_id" uuid,
 	"invoice_notifications_enabled" boolean DEFAULT true NOT NULL,
 	"reminder_notifications_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -205,14 +271,21 @@ CREATE TABLE "wallet_transactions" (
 	CONSTRAINT "wallet_transactions_invoice_on_fee" CHECK ("wallet_transactions"."invoice_id" is null or "wallet_transactions"."type" = 'fee')
 );
 --> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_registrant_id_users_id_fk" FOREIGN KEY ("registrant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_payment_started_by_users_id_fk" FOREIGN KEY ("payment_started_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_reminders" ADD CONSTRAINT "payment_reminders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "apple_tokens" ADD CONSTRAINT "apple_tokens_identity_id_user_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."user_identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_identity_id_user_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."user_identities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_emails" ADD CONSTRAINT "user_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_identities" ADD CONSTRAINT "user_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_top_up_id_top_ups_id_fk" FOREIGN KEY ("top_up_id") REFERENCES "public"."top_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_bank_entry_id_bank_entries_id_fk" FOREIGN KEY ("bank_entry_id") REFERENCES "public"."bank_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -221,6 +294,8 @@ ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_company_id
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_top_up_id_top_ups_id_fk" FOREIGN KEY ("top_up_id") REFERENCES "public"."top_ups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_bank_entry_id_bank_entries_id_fk" FOREIGN KEY ("bank_entry_id") REFERENCES "public"."bank_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "companies_peppol_id_index" ON "companies" USING btree ("peppol_id");--> statement-breakpoint
+CREATE INDEX "companies_registrant_id_index" ON "companies" USING btree ("registrant_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "companies_registered_peppol_id_unique" ON "companies" USING btree ("peppol_id") WHERE "companies"."status" in ('active', 'suspended');--> statement-breakpoint
 CREATE INDEX "memberships_company_id_index" ON "memberships" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("company_id","received_at","id");--> statement-breakpoint
@@ -236,8 +311,13 @@ CREATE INDEX "invoices_paid_account_index" ON "invoices" USING btree ("company_i
 CREATE INDEX "invoices_correction_index" ON "invoices" USING btree ("company_id","sender_peppol_id") WHERE "invoices"."is_correction";--> statement-breakpoint
 CREATE INDEX "invoices_paid_by_index" ON "invoices" USING btree ("paid_by") WHERE "invoices"."paid_by" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_payment_started_by_index" ON "invoices" USING btree ("payment_started_by") WHERE "invoices"."payment_started_by" is not null;--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_identity_id_index" ON "sessions" USING btree ("identity_id");--> statement-breakpoint
 CREATE INDEX "user_emails_user_id_index" ON "user_emails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "user_identities_user_id_index" ON "user_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bank_entries_variable_symbol_index" ON "bank_entries" USING btree ("variable_symbol");--> statement-breakpoint
 CREATE INDEX "claims_top_up_index" ON "claims" USING btree ("top_up_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_one_open_per_top_up" ON "claims" USING btree ("top_up_id") WHERE "claims"."status" = 'open';--> statement-breakpoint
