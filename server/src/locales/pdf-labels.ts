@@ -23,7 +23,7 @@ export const PDF_LABELS = {
   taxPointDate: { sk: 'Daňová povinnosť', en: 'Tax point' },
   dueDate: { sk: 'Dátum splatnosti', en: 'Due date' },
   period: { sk: 'Obdobie', en: 'Period' },
-  paymentMethod: { sk: 'Forma úhrady', en: 'Payment method' },
+  paymentMethod: { sk: 'Forma úhrady', en: 'Payment' },
   referencedInvoice: { sk: 'K faktúre', en: 'Refers to invoice' },
   orderNumber: { sk: 'Objednávka', en: 'Order' },
   salesOrderNumber: { sk: 'Zákazka', en: 'Sales order' },
@@ -33,7 +33,7 @@ export const PDF_LABELS = {
   buyerReference: { sk: 'Vaša značka', en: 'Your reference' },
 
   payable: { sk: 'Suma na úhradu', en: 'Amount due' },
-  credited: { sk: 'Suma dobropisu', en: 'Amount credited' },
+  credited: { sk: 'Suma dobropisu', en: 'Credit total' },
   iban: { sk: 'IBAN', en: 'IBAN' },
   bic: { sk: 'BIC', en: 'BIC' },
   payee: { sk: 'Príjemca', en: 'Payee' },
@@ -60,6 +60,7 @@ export const PDF_LABELS = {
   chargeTotal: { sk: 'Príplatky', en: 'Charges' },
   net: { sk: 'Spolu bez DPH', en: 'Net total' },
   total: { sk: 'Spolu s DPH', en: 'Total with VAT' },
+  accountingVat: { sk: 'Prepočítaná DPH', en: 'Converted VAT' },
   prepaid: { sk: 'Uhradené vopred', en: 'Prepaid' },
   rounding: { sk: 'Zaokrúhlenie', en: 'Rounding' },
 

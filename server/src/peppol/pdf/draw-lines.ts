@@ -4,10 +4,6 @@ import { COLORS, type Column } from './theme.js';
 /** The position of the baseline, as a fraction of the line height. */
 const BASELINE_RATIO = 0.75;
 
-// With contextual alternates, Inter draws "3x4" as "3×4" and "->" as an arrow.
-const TEXT_FEATURES = { calt: false, ccmp: false, locl: false };
-const FIGURE_FEATURES = { ...TEXT_FEATURES, tnum: true, kern: false };
-
 export function drawLines(pdf: PDFKit.PDFDocument, lines: TextLine[], top: number): void {
   let y = top;
   for (const { height, spans, rule } of lines) {
@@ -26,8 +22,7 @@ export function drawRule(pdf: PDFKit.PDFDocument, { x, width }: Column, y: numbe
 }
 
 function drawSpan(pdf: PDFKit.PDFDocument, { text, style, column }: Span, baseline: number): void {
-  // fontkit accepts this map of feature tags, although PDFKit's types know only the array form.
-  const features = { ...(style.hasTabularFigures ? FIGURE_FEATURES : TEXT_FEATURES) } as never;
+  const features: PDFKit.Mixins.OpenTypeFeatures[] = style.hasTabularFigures ? ['tnum'] : [];
   pdf.font(style.weight).fontSize(style.size).fillColor(style.color);
   const freeWidth = column.align ? column.width - pdf.widthOfString(text, { features }) : 0;
   const x = column.x + (column.align === 'center' ? freeWidth / 2 : freeWidth);

@@ -1,13 +1,27 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type Glyph } from 'fontkit';
 
 export type FontWeight = 'regular' | 'semiBold';
 
+const MAX_CACHED_PAIR_COUNT = 50_000;
+
+// Without substitutions, each character is one glyph. Inter would otherwise draw "3x4" as "3×4".
+const TEXT_FEATURES = { calt: false, ccmp: false, clig: false, liga: false, frac: false, locl: false };
+const FIGURE_FEATURES = { ...TEXT_FEATURES, tnum: true, kern: false };
+
+interface ShapedCharacter {
+  glyph: Glyph;
+  /** In font units, with kerning. */
+  xAdvance: number;
+}
+
 interface LoadedFont {
-  font: Font;
-  /** Keyed by character, in ems. */
-  advanceWidths: ReadonlyMap<string, number>;
+  /** The value for PDFKit's registerFont. */
+  source: PDFKit.Mixins.PDFFontSource;
+  hasCharacter(character: string): boolean;
+  /** In ems, without kerning. */
+  getCharacterWidth(character: string, hasTabularFigures: boolean): number;
 }
 
 /** Parsed once per thread: parsing takes several times as long as rendering a page. */
@@ -18,13 +32,49 @@ export const FONTS: Record<FontWeight, LoadedFont> = {
 
 function loadFont(specifier: string): LoadedFont {
   const font = create(readFileSync(createRequire(import.meta.url).resolve(specifier))) as Font;
-  // fontkit caches each glyph with the code points of its first use. Loading all of them here also keeps "a" from
-  // being cached as a component of "á", without a code point, which would make it uncopyable in later documents.
-  const advanceWidths = new Map(
-    font.characterSet.map((codePoint) => [
-      String.fromCodePoint(codePoint),
-      font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm,
-    ]),
-  );
-  return { font, advanceWidths };
+  const shapeText = createPairShaper(font, TEXT_FEATURES);
+  const shapeFigures = createPairShaper(font, FIGURE_FEATURES);
+
+  /**
+   * Replaces fontkit's `layout`, which PDFKit calls three times for each string and which would dominate the
+   * rendering time. Latin, Greek and Cyrillic need no more shaping than the kerning of pairs.
+   */
+  function layout(text: string, features: string[] = []): object {
+    const shapePair = features.includes('tnum') ? shapeFigures : shapeText;
+    const shaped = [...text].map((character, index, characters) =>
+      shapePair(character + (characters[index + 1] ?? '')),
+    );
+    // PDFKit scales these positions in place, and then reads advanceWidth.
+    const positions = shaped.map(({ xAdvance }) => ({ xAdvance, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+    return {
+      glyphs: shaped.map(({ glyph }) => glyph),
+      positions,
+      get advanceWidth() {
+        return positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+      },
+    };
+  }
+
+  return {
+    source: Object.create(font, { layout: { value: layout } }),
+    hasCharacter: (character) => shapeText(character).glyph.id !== 0,
+    getCharacterWidth: (character, hasTabularFigures) =>
+      (hasTabularFigures ? shapeFigures : shapeText)(character).xAdvance / font.unitsPerEm,
+  };
+}
+
+/** Returns a memoized function that shapes the first character of `pair`, which holds one or two characters. */
+function createPairShaper(font: Font, features: Record<string, boolean>): (pair: string) => ShapedCharacter {
+  const cache = new Map<string, ShapedCharacter>();
+
+  return function shapePair(pair) {
+    let shaped = cache.get(pair);
+    if (!shaped) {
+      const { glyphs, positions } = font.layout(pair, { ...features }, 'latn');
+      shaped = { glyph: glyphs[0] ?? font.getGlyph(0), xAdvance: positions[0]?.xAdvance ?? 0 };
+      if (cache.size >= MAX_CACHED_PAIR_COUNT) cache.clear();
+      cache.set(pair, shaped);
+    }
+    return shaped;
+  };
 }

@@ -4,8 +4,9 @@ import { PAGE } from './theme.js';
 
 /** Lists stop at this page, which bounds the rendering time. */
 const MAX_PAGE_COUNT = 400;
-/** A taller row is split between pages. */
+/** A taller row is split between pages, if at least MIN_SPLIT_HEIGHT of it fits on the first. */
 const MAX_UNSPLIT_HEIGHT = 320;
+const MIN_SPLIT_HEIGHT = 80;
 
 export interface Row {
   /** Side by side, aligned at the top. */
@@ -14,6 +15,8 @@ export interface Row {
   padding?: number;
   /** Space that must remain below the row, so that a header does not end a page. */
   reservedHeight?: number;
+  /** Moves the row to a new page, however tall it is, instead of splitting it. */
+  isKeptTogether?: boolean;
   /** Called before the text is drawn, once for each page that the row is on. */
   drawBackground?: (top: number, height: number) => void;
 }
@@ -35,9 +38,10 @@ export class PageFlow {
     this.y += height;
   }
 
-  addRow({ blocks, padding = 0, reservedHeight = 0, drawBackground }: Row): void {
+  addRow({ blocks, padding = 0, reservedHeight = 0, isKeptTogether = false, drawBackground }: Row): void {
     const rowHeight = Math.max(...blocks.map(getBlockHeight)) + 2 * padding;
-    const requiredHeight = rowHeight > MAX_UNSPLIT_HEIGHT ? MAX_UNSPLIT_HEIGHT / 4 : rowHeight + reservedHeight;
+    const canSplit = !isKeptTogether && rowHeight > MAX_UNSPLIT_HEIGHT;
+    const requiredHeight = canSplit ? MIN_SPLIT_HEIGHT : rowHeight + reservedHeight;
     if (this.y + requiredHeight > PAGE.bottom) this.addPage();
 
     const remainingBlocks = blocks.map((block) => [...block]);

@@ -22,8 +22,7 @@ export function renderDocumentPdf(document: DocumentFields): Promise<Uint8Array>
     lang: 'sk',
     info: { Title: joinValues([getDocumentTitle(document).sk, document.number], ' '), Creator: 'Prijato' },
   });
-  // PDFKit accepts a fontkit font, although its types list only paths and buffers.
-  for (const [weight, { font }] of Object.entries(FONTS)) pdf.registerFont(weight, font as never);
+  for (const [weight, { source }] of Object.entries(FONTS)) pdf.registerFont(weight, source);
 
   const flow = new PageFlow(pdf);
   addHeading(flow, document);

@@ -2,6 +2,7 @@ import { FONTS } from './fonts.js';
 import type { Column, TextStyle } from './theme.js';
 
 const MISSING_CHARACTER = '□';
+const MIN_FIGURE_SIZE = 5.5;
 
 export interface Span {
   text: string;
@@ -18,8 +19,9 @@ export interface TextLine {
 }
 
 /** Wraps `text` at spaces, and inside a word that is wider than `column`. Absent text gives no lines. */
-export function layoutText(text: string | null | undefined, style: TextStyle, column: Column): TextLine[] {
+export function layoutText(text: string | null | undefined, baseStyle: TextStyle, column: Column): TextLine[] {
   if (!text) return [];
+  const style = baseStyle.hasTabularFigures ? shrinkToFit(text, baseStyle, column.width) : baseStyle;
   return text
     .split('\n')
     .flatMap((paragraph) => wrapParagraph(paragraph, style, column.width))
@@ -46,17 +48,27 @@ export function getBlockHeight(lines: TextLine[]): number {
   return lines.reduce((height, line) => height + line.height, 0);
 }
 
+/** A number that wraps reads as two numbers, so a long one is set smaller. */
+function shrinkToFit(text: string, style: TextStyle, maxWidth: number): TextStyle {
+  const widthInEms = [...text].reduce(
+    (sum, character) => sum + FONTS[style.weight].getCharacterWidth(character, true),
+    0,
+  );
+  const fittingSize = Math.floor((10 * maxWidth) / widthInEms) / 10;
+  return fittingSize >= style.size ? style : { ...style, size: Math.max(fittingSize, MIN_FIGURE_SIZE) };
+}
+
 /** Sums glyph advances, because PDFKit's own wrapping shapes each word several times and is quadratic in a long one. */
 function wrapParagraph(paragraph: string, style: TextStyle, maxWidth: number): string[] {
-  const { advanceWidths } = FONTS[style.weight];
+  const font = FONTS[style.weight];
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
   let wordWidth = 0;
 
   for (const sourceCharacter of paragraph) {
-    const character = advanceWidths.has(sourceCharacter) ? sourceCharacter : MISSING_CHARACTER;
-    const width = (advanceWidths.get(character) ?? 0) * style.size;
+    const character = font.hasCharacter(sourceCharacter) ? sourceCharacter : MISSING_CHARACTER;
+    const width = font.getCharacterWidth(character, style.hasTabularFigures ?? false) * style.size;
     if (character !== ' ' && lineWidth + width > maxWidth) {
       const spaceIndex = line.lastIndexOf(' ');
       lines.push(spaceIndex === -1 ? line : line.slice(0, spaceIndex));

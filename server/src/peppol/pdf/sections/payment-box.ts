@@ -15,6 +15,7 @@ const QR_CODE_SIZE = 92;
 const LABEL_WIDTH = 140;
 const BOX = insetColumn(CONTENT_COLUMN, CARD.padding);
 const DETAILS_COLUMN: Column = { x: BOX.x, width: 335 };
+const WIDE_DETAILS_COLUMN: Column = { x: BOX.x, width: BOX.width - QR_CODE_SIZE - CARD.gap };
 const NOTICE_COLUMN: Column = { x: BOX.x + 345, width: BOX.width - 345, align: 'right' };
 const QR_CODE_COLUMN: Column = { x: BOX.x + BOX.width - QR_CODE_SIZE, width: QR_CODE_SIZE, align: 'center' };
 
@@ -26,17 +27,20 @@ export function addPaymentBox(flow: PageFlow, document: DocumentFields): void {
   const disabledReason = getPaymentDisabledReason(document);
   const qrCodeText = disabledReason === null ? encodeQrCodeText(document) : null;
   const labelStyle = disabledReason === null ? { ...STYLES.overline, color: COLORS.onTint } : STYLES.overline;
+  const column = disabledReason === null ? WIDE_DETAILS_COLUMN : DETAILS_COLUMN;
+  const fieldLines = layoutFields(getPaymentFields(document), column, LABEL_WIDTH, STYLES.strong);
   const details = [
-    ...layoutText(formatLabel(getPayableLabel(document)), labelStyle, DETAILS_COLUMN),
-    ...layoutText(formatAmount(document.totals.payableCents, document.currency), STYLES.title, DETAILS_COLUMN),
-    createSpacer(6),
-    ...layoutFields(getPaymentFields(document), DETAILS_COLUMN, LABEL_WIDTH, STYLES.strong),
+    ...layoutText(formatLabel(getPayableLabel(document)), labelStyle, column),
+    ...layoutText(formatAmount(document.totals.payableCents, document.currency), STYLES.title, column),
+    createSpacer(fieldLines.length > 0 ? 6 : 0),
+    ...fieldLines,
   ];
   const qrCodeCaption = [createSpacer(QR_CODE_SIZE + 2), ...layoutText('PAY by square', labelStyle, QR_CODE_COLUMN)];
 
   flow.addRow({
     blocks: [details, disabledReason === null ? qrCodeCaption : layoutNotice(disabledReason)],
     padding: CARD.padding,
+    isKeptTogether: true,
     drawBackground(top, height) {
       const { x, width } = CONTENT_COLUMN;
       flow.pdf.roundedRect(x, top, width, height, CARD.radius).fill(getBoxColor(disabledReason));

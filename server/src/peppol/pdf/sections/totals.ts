@@ -14,8 +14,9 @@ const TOTALS_COLUMN: Column = { ...getGridColumn(SECTION, 1, 2, COLUMN_GAP), ali
 const RATE_COLUMN: Column = { x: VAT_TABLE.x, width: 52 };
 const TAXABLE_COLUMN: Column = { x: VAT_TABLE.x + 54, width: 88, align: 'right' };
 const VAT_COLUMN: Column = { x: VAT_TABLE.x + 146, width: VAT_TABLE.width - 146, align: 'right' };
-const LABEL_WIDTH = 126;
+const LABEL_WIDTH = 132;
 const TOTAL_STYLE = { ...STYLES.figure, lineHeight: 15 };
+const PAYABLE_STYLE = { ...STYLES.heading, hasTabularFigures: true };
 
 export function addTotals(flow: PageFlow, document: DocumentFields): void {
   flow.addRow({ blocks: [layoutVatSummary(document.vatSubtotals), layoutTotals(document)] });
@@ -51,12 +52,12 @@ function layoutTotals(document: DocumentFields): TextLine[] {
   const payable: Field = [getPayableLabel(document), formatAmount(totals.payableCents, currency)];
   const { accountingVat } = totals;
   const accountingVatFields: Field[] = accountingVat
-    ? [[PDF_LABELS.vat, formatAmount(accountingVat.vatCents, accountingVat.currency)]]
+    ? [[PDF_LABELS.accountingVat, formatAmount(accountingVat.vatCents, accountingVat.currency)]]
     : [];
   return [
     ...layoutFields(getTotalFields(document), TOTALS_COLUMN, LABEL_WIDTH, TOTAL_STYLE),
     createRule(9, TOTALS_COLUMN),
-    ...layoutFields([payable], TOTALS_COLUMN, LABEL_WIDTH, STYLES.heading),
+    ...layoutFields([payable], TOTALS_COLUMN, LABEL_WIDTH, PAYABLE_STYLE),
     ...layoutFields(accountingVatFields, TOTALS_COLUMN, LABEL_WIDTH, TOTAL_STYLE),
   ];
 }
