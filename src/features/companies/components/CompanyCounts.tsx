@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../shared/ui/Icon';
+import { Text } from '../../../shared/ui/Text';
+import type { InvoiceCounts } from '../api/companyQueries';
+
+const COUNT_STYLES = [
+  { field: 'unpaidCount', icon: 'document-text-outline', color: 'secondary' },
+  { field: 'overdueCount', icon: 'time-outline', color: 'on-danger' },
+  { field: 'unchargedCount', icon: 'lock-closed-outline', color: 'on-warning' },
+] as const;
+
+/** The invoices of one company that need attention; zero counts are omitted. */
+export function CompanyCounts({ counts }: { counts: InvoiceCounts }): ReactElement | null {
+  const { t } = useTranslation('companies');
+  const visibleCounts = COUNT_STYLES.filter(({ field }) => counts[field] > 0);
+  if (visibleCounts.length === 0) return null;
+
+  return (
+    <View className="mt-1.5 flex-row flex-wrap gap-x-3 gap-y-1">
+      {visibleCounts.map(({ field, icon, color }) => (
+        <View key={field} className="flex-row items-center gap-1">
+          <Icon name={icon} size={13} color={color} />
+          <Text variant="caption" weight="medium" color={color}>
+            {t(`picker.${field}`, { count: counts[field] })}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

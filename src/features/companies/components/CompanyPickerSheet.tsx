@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCompanySelection } from '../../../providers/active-company/useActiveCompany';
+import { refetchCompanies } from '../../../shared/api/companyCache';
+import type { Schemas } from '../../../shared/api/schemas';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { CompanyList } from './CompanyList';
+import { InviteCodeSheet } from './InviteCodeSheet';
+import { PickerActions } from './PickerActions';
+import { ReceivedInvites } from './ReceivedInvites';
+
+interface CompanyPickerSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CompanyPickerSheet({ isOpen, onClose }: CompanyPickerSheetProps): ReactElement {
+  const { t } = useTranslation('companies');
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { selectCompany } = useCompanySelection();
+  const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
+
+  useEffect(() => {
+    if (isOpen) void refetchCompanies(queryClient);
+  }, [isOpen, queryClient]);
+
+  function openCompany({ id, status }: Schemas['Company']): void {
+    onClose();
+    if (status === 'closed') navigation.navigate('CloseCompany', { companyId: id });
+    else selectCompany(id);
+  }
+
+  function addCompany(): void {
+    onClose();
+    navigation.navigate('CompanySetup');
+  }
+
+  return (
+    <>
+      <Sheet isOpen={isOpen && !isCodeSheetOpen} onClose={onClose} title={t('picker.title')}>
+        <CompanyList onSelect={openCompany} />
+        <ReceivedInvites />
+        <PickerActions onEnterCode={() => setIsCodeSheetOpen(true)} onAddCompany={addCompany} />
+      </Sheet>
+      <InviteCodeSheet isOpen={isOpen && isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Text } from '../../../shared/ui/Text';
+
+interface PersonRowProps {
+  email: string;
+  description: string;
+  leading: ReactNode;
+  pill: ReactNode;
+  menu?: { label: string; onPress: () => void };
+}
+
+/** A member or an invite. The pill moves below a long address, so that the address stays readable. */
+export function PersonRow({ email, description, leading, pill, menu }: PersonRowProps): ReactElement {
+  return (
+    <View className="min-h-[62px] flex-row items-center gap-3 px-4 py-2.5">
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+        <View className="max-w-full gap-0.5">
+          <Text variant="label" numberOfLines={2}>
+            {email}
+          </Text>
+          <Text variant="caption">{description}</Text>
+        </View>
+        {pill}
+      </View>
+      {menu && (
+        <View className="-ml-2.5 -mr-3.5">
+          <IconButton icon="ellipsis-vertical" size={18} label={menu.label} onPress={menu.onPress} />
+        </View>
+      )}
+    </View>
+  );
+}

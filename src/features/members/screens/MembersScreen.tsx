@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActiveCompany } from '../../../providers/active-company/useActiveCompany';
+import { useCompanyPicker } from '../../../providers/active-company/useCompanyPicker';
+import { Button } from '../../../shared/ui/Button';
+import { CompanyPill } from '../../../shared/ui/CompanyPill';
+import { HeaderCard } from '../../../shared/ui/HeaderCard';
+import { QueryState } from '../../../shared/ui/QueryState';
+import { Screen } from '../../../shared/ui/Screen';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { Text } from '../../../shared/ui/Text';
+import { usePullToRefresh } from '../../../shared/ui/usePullToRefresh';
+import { useMembersAndInvites } from '../api/useMembersAndInvites';
+import { InviteForm } from '../components/InviteForm';
+import { InviteList } from '../components/InviteList';
+import { MemberList } from '../components/MemberList';
+
+export function MembersScreen(): ReactElement {
+  const { t } = useTranslation(['members', 'common']);
+  const { id: companyId, name } = useActiveCompany();
+  const { openCompanyPicker } = useCompanyPicker();
+  const query = useMembersAndInvites(companyId);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const [isInviting, setIsInviting] = useState(false);
+  const closeSheet = (): void => setIsInviting(false);
+
+  return (
+    <Screen {...refreshProps}>
+      <HeaderCard title={t('common:tabs.members')} accessory={<CompanyPill name={name} onPress={openCompanyPicker} />}>
+        <Text color="secondary">{t('introduction')}</Text>
+        <Button icon="person-add" label={t('invite.action')} onPress={() => setIsInviting(true)} />
+      </HeaderCard>
+      <QueryState query={query}>
+        {({ members, invites }) => (
+          <>
+            <MemberList companyId={companyId} members={members} />
+            <InviteList companyId={companyId} invites={invites} />
+          </>
+        )}
+      </QueryState>
+      <Sheet isOpen={isInviting} onClose={closeSheet} title={t('invite.title')}>
+        <InviteForm companyId={companyId} onSent={closeSheet} />
+      </Sheet>
+    </Screen>
+  );
+}
