@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CompanyPickerSheet } from '../features/companies/components/CompanyPickerSheet';
 import { BankReturnPrompt } from '../features/invoices/components/pay/BankReturnPrompt';
 import { useCompanySelection } from '../providers/active-company/useActiveCompany';
 import { CompanyPickerContext } from '../providers/active-company/useCompanyPicker';
@@ -38,6 +39,7 @@ export function SignedInNavigator(): ReactElement {
           </SafeAreaProvider>
           {isNavigationReady && <SessionEffects />}
           <BankReturnPrompt />
+          <CompanyPickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
         </OverlayProvider>
       </CompanyPickerContext>
     </NavigationContainer>

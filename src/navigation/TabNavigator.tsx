@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Fragment, type ReactElement } from 'react';
 import { InboxScreen } from '../features/invoices/screens/InboxScreen';
+import { MembersScreen } from '../features/members/screens/MembersScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useActiveCompany } from '../providers/active-company/useActiveCompany';
 import type { TabParamList } from '../shared/navigation/routes';
 import { TabBar } from './TabBar';
@@ -9,7 +11,6 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const company = useActiveCompany();
-  const isOwner = company.role === 'owner';
   return (
     // The key gives each company new screens, so no search text or scroll offset carries over.
     <Tab.Navigator
@@ -18,6 +19,8 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
+      {company.permissions.canManage && <Tab.Screen name="Members" component={MembersScreen} />}
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -34,6 +34,7 @@ export type RootStackParamList = {
 
   Export: { companyId: string; isEverything?: boolean };
 
+  AccountSettings: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
   AddEmail: undefined;
