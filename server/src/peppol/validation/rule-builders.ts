@@ -1,8 +1,9 @@
 import type { XmlElement } from '../xml/xml-element.js';
+import type { CodeList } from './code-lists/code-list.js';
 import type { Selector, Test } from './rule.js';
 import type { UblDocument } from './ubl-document.js';
-import { countElements, getText, hasElement, hasNonBlankElement } from './ubl-query.js';
-import { isBlank } from './values/text.js';
+import { countElements, getNormalizedAttribute, getText, hasElement, hasNonBlankElement } from './ubl-query.js';
+import { isBlank, normalizeSpace } from './values/text.js';
 
 export function selectRoot(document: UblDocument): XmlElement[] {
   return [document.root];
@@ -54,7 +55,15 @@ export function allowAtMostOne(path: string): Test {
   return (element) => countElements(element, path) <= 1;
 }
 
-/** For a rule whose context is itself the fault. */
-export function rejectElement(): boolean {
-  return false;
+export function allowCodes(codes: CodeList): Test {
+  return ({ text }) => codes.has(normalizeSpace(text));
+}
+
+export function allowAttributeCodes(name: string, codes: CodeList): Test {
+  return (element) => codes.has(getNormalizedAttribute(element, name));
+}
+
+/** Like `allowAttributeCodes`, but does not trim the value. */
+export function allowExactAttributeCodes(name: string, codes: CodeList): Test {
+  return ({ attributes }) => codes.has(attributes.get(name) ?? '');
 }

@@ -17,16 +17,20 @@ const parsedPaths = new Map<string, DocumentPath>();
 export class UblDocument {
   readonly root: XmlElement;
   readonly isCreditNote: boolean;
+  readonly linePath: string;
+  readonly quantityPath: string;
   /** Whether a party with several VAT identifiers takes its country from the first one, or has none. */
   readonly usesFirstVatIdentifier: boolean;
-  /** Keyed by local name, whatever the namespace. */
-  readonly elementsByName = new Map<string, XmlElement[]>();
-  readonly attributeNames = new Set<string>();
   readonly leafElements: XmlElement[] = [];
+  /** Keyed by local name, whatever the namespace. */
+  private readonly elementsByName = new Map<string, XmlElement[]>();
+  private readonly attributeCounts = new Map<string, number>();
 
   constructor(root: XmlElement, { usesFirstVatIdentifier }: { usesFirstVatIdentifier: boolean }) {
     this.root = root;
     this.isCreditNote = root.name === 'CreditNote';
+    this.linePath = this.isCreditNote ? 'cac:CreditNoteLine' : 'cac:InvoiceLine';
+    this.quantityPath = this.isCreditNote ? 'cbc:CreditedQuantity' : 'cbc:InvoicedQuantity';
     this.usesFirstVatIdentifier = usesFirstVatIdentifier;
     this.indexElement(root);
   }
@@ -41,15 +45,24 @@ export class UblDocument {
     return childPath ? startElements.flatMap((element) => findAll(element, childPath)) : startElements;
   }
 
+  /** Returns the elements of any namespace whose local name satisfies `predicate`. */
+  findByName(predicate: (name: string) => boolean): XmlElement[] {
+    return [...this.elementsByName].flatMap(([name, elements]) => (predicate(name) ? elements : []));
+  }
+
   hasElement(path: string): boolean {
     return this.findAll(path).length > 0;
+  }
+
+  countAttributes(name: string): number {
+    return this.attributeCounts.get(name) ?? 0;
   }
 
   private indexElement(element: XmlElement): void {
     const namedElements = this.elementsByName.get(element.name);
     if (namedElements) namedElements.push(element);
     else this.elementsByName.set(element.name, [element]);
-    if (element.attributes.size > 0) element.attributes.forEach((_value, name) => this.attributeNames.add(name));
+    for (const name of element.attributes.keys()) this.attributeCounts.set(name, this.countAttributes(name) + 1);
     if (element.children.length === 0) this.leafElements.push(element);
     for (const child of element.children) this.indexElement(child);
   }

@@ -25,6 +25,14 @@ export function hasValue(element: Context, path: string, value: string): boolean
   return findAll(element, path).some(({ text }) => text === value);
 }
 
+export function getAttributes(element: Context, path: string, name: string): string[] {
+  return findAll(element, path).flatMap(({ attributes }) => attributes.get(name) ?? []);
+}
+
+export function hasAttribute(element: Context, path: string, name: string): boolean {
+  return findAll(element, path).some(({ attributes }) => attributes.has(name));
+}
+
 export function hasNonBlankElement(element: Context, path: string): boolean {
   return findAll(element, path).some(({ text }) => !isBlank(text));
 }

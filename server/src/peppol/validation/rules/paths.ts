@@ -11,6 +11,10 @@ export const PAYEE_BANK_ID = 'cac:PayeeFinancialAccount/cac:FinancialInstitution
 export const PAYER_ACCOUNT_ID = 'cac:PaymentMandate/cac:PayerFinancialAccount/cbc:ID';
 export const DELIVERY_ADDRESS = 'cac:Delivery/cac:DeliveryLocation/cac:Address';
 export const VAT_BREAKDOWN = 'cac:TaxTotal/cac:TaxSubtotal';
+export const ITEM_TAX_CATEGORY = 'cac:Item/cac:ClassifiedTaxCategory';
+export const ITEM_CLASSIFICATION = 'cac:Item/cac:CommodityClassification/cbc:ItemClassificationCode';
+export const PRECEDING_INVOICE = 'cac:BillingReference/cac:InvoiceDocumentReference';
+export const QUANTITY_PATHS = ['cbc:InvoicedQuantity', 'cbc:CreditedQuantity'];
 export const LINE_PATHS = ['cac:InvoiceLine', 'cac:CreditNoteLine'];
 export const TYPE_CODE_PATHS = ['cbc:InvoiceTypeCode', 'cbc:CreditNoteTypeCode'];
 

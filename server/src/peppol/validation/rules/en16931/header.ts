@@ -1,4 +1,4 @@
-import { requireAll, requireAny, requireText, selectPaths, selectRoot } from '../../rule-builders.js';
+import { requireAll, requireAny, requireText, selectRoot } from '../../rule-builders.js';
 import type { RuleGroup } from '../../rule.js';
 import { getNormalizedText, getTexts, hasElement } from '../../ubl-query.js';
 import { BUYER, LINE_PATHS, REGISTRATION_NAME, SELLER, TYPE_CODE_PATHS, VAT_BREAKDOWN } from '../paths.js';
@@ -24,11 +24,6 @@ export const HEADER_RULES: RuleGroup[] = [
         !(hasElement(root, 'cbc:TaxPointDate') && hasElement(root, 'cac:InvoicePeriod/cbc:DescriptionCode')),
       'BR-CO-18': requireAll(VAT_BREAKDOWN),
     },
-  },
-  { context: selectPaths('cac:AdditionalDocumentReference'), fatal: { 'BR-52': requireText('cbc:ID') } },
-  {
-    context: selectPaths('cac:BillingReference'),
-    fatal: { 'BR-55': requireAll('cac:InvoiceDocumentReference/cbc:ID') },
   },
 ];
 

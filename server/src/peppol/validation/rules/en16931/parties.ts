@@ -1,7 +1,9 @@
 import type { XmlElement } from '../../../xml/xml-element.js';
+import { joinCodes } from '../../code-lists/code-list.js';
+import { COUNTRY_CODES } from '../../code-lists/countries.js';
 import { requireAll, requireAttribute, requireText, selectPaths } from '../../rule-builders.js';
 import type { RuleGroup } from '../../rule.js';
-import { findAll, getTexts, hasElement } from '../../ubl-query.js';
+import { findAll, getText, getTexts, hasElement } from '../../ubl-query.js';
 import {
   BUYER,
   COUNTRY_CODE,
@@ -12,9 +14,13 @@ import {
   SELLER,
   TAX_REPRESENTATIVE,
 } from '../paths.js';
-import { hasVatIdentifier } from '../tax-schemes.js';
+import { hasVatIdentifier, hasVatScheme } from '../tax-schemes.js';
+
+/** Greek VAT identifiers start with EL. */
+const JOINED_VAT_PREFIXES = joinCodes([...COUNTRY_CODES, 'EL']);
 
 export const PARTY_RULES: RuleGroup[] = [
+  createVatPrefixRule((prefix) => JOINED_VAT_PREFIXES.includes(prefix)),
   {
     context: selectPaths('cac:AccountingSupplierParty'),
     fatal: { 'BR-CO-26': (supplier) => findAll(supplier, 'cac:Party').some(isIdentifiable) },
@@ -39,6 +45,15 @@ export const PARTY_RULES: RuleGroup[] = [
   { context: selectPaths(`${TAX_REPRESENTATIVE}/cac:PostalAddress`), fatal: { 'BR-20': requireText(COUNTRY_CODE) } },
   { context: selectPaths(DELIVERY_ADDRESS), fatal: { 'BR-57': requireAll(COUNTRY_CODE) } },
 ];
+
+/** `isAllowed` receives the first two characters of a VAT identifier. */
+export function createVatPrefixRule(isAllowed: (prefix: string) => boolean): RuleGroup {
+  return {
+    context: selectPaths('cac:PartyTaxScheme'),
+    where: hasVatScheme,
+    fatal: { 'BR-CO-09': (scheme) => isAllowed(getText(scheme, 'cbc:CompanyID').slice(0, 2)) },
+  };
+}
 
 /** A SEPA creditor identifier does not count as an identifier of the seller. */
 function isIdentifiable(seller: XmlElement): boolean {
