@@ -1,3 +1,4 @@
+import { createAccessPoint } from './adapters/access-point/create-access-point.js';
 import { createWorkerDocumentProcessor } from './adapters/document-processor/worker-document-processor.js';
 import { createDirectoryStore } from './adapters/file-store/directory-store.js';
 import { createFileStore } from './adapters/file-store/file-store.js';
@@ -31,6 +32,7 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
     documentProcessor,
     metrics: createMetrics(),
     accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
+    accessPoint: overrides.accessPoint ?? createAccessPoint(config, db, clock, logger),
     fileStore: overrides.fileStore ?? createFileStore(createDirectoryStore(config.FILE_STORE_DIRECTORY), cipher),
     mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     pushSender: overrides.pushSender ?? createPlatformPushSender(config, clock),

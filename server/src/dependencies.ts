@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { AccessPoint } from './adapters/access-point/create-access-point.js';
 import type { DocumentProcessor } from './adapters/document-processor/document-processor.js';
 import type { FileStore } from './adapters/file-store/file-store.js';
 import type { AppleIdentityProvider } from './adapters/identity/apple-identity.js';
@@ -21,6 +22,7 @@ export interface Dependencies {
   db: Database;
   cipher: Cipher;
   accessTokens: AccessTokens;
+  accessPoint: AccessPoint;
   documentProcessor: DocumentProcessor;
   fileStore: FileStore;
   mailSender: MailSender;

@@ -18,8 +18,19 @@ export const companies = pgTable(
     walletBalanceCents: centsColumn().notNull().default(0),
     feeCents: centsColumn().notNull(),
     createdAt: timestampColumn().notNull(),
+
+    /** The owner who entered the DIČ. */
+    registrantId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    reviewRequestedAt: timestampColumn(),
+    /** The Idempotency-Key of the activation. It is set when ownership of the DIČ is proven, and null until then. */
+    activationKey: uuid(),
+    activationRequestedAt: timestampColumn(),
+    closedAt: timestampColumn(),
+    anonymizedAt: timestampColumn(),
   },
   (table) => [
+    index().on(table.peppolId),
+    index().on(table.registrantId),
     uniqueIndex('companies_registered_peppol_id_unique')
       .on(table.peppolId)
       .where(sql`${table.status} in ('active', 'suspended')`),
@@ -47,6 +58,17 @@ export const memberships = pgTable(
   },
   (table) => [unique('memberships_user_company_unique').on(table.userId, table.companyId), index().on(table.companyId)],
 );
+
+/** A copy of the access point's list of participants that selected this service on the tax portal. */
+export const participants = pgTable('participants', {
+  peppolId: text().primaryKey(),
+  /** False once the participant has left the access point's list. */
+  isListed: boolean().notNull(),
+  isReceiving: boolean().notNull().default(false),
+  legalName: text(),
+  officialEmail: text(),
+  encryptedWebhookSecret: text(),
+});
 
 export type CompanyRow = typeof companies.$inferSelect;
 export type CompanyStatus = CompanyRow['status'];
