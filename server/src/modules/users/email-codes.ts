@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns';
 import { renderEmail } from '../../adapters/mail/render-email.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../infrastructure/http/api-error.js';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/http/rate-limit-counters.js';
+import { consumeRateLimit, resetRateLimit, type RateLimit } from '../../infrastructure/http/rate-limit-counters.js';
 import { EMAIL_CODE_TEXTS } from '../../locales/emails/email-code.js';
 import type { Language } from '../../locales/language.js';
 import { createLockError, hashEmailCode, matchEmailCode, type EmailCodeKey } from './email-code-rows.js';
@@ -103,4 +103,5 @@ function attemptCode({ db, clock, config }: Dependencies, key: EmailCodeKey, cod
 export async function verifyEmailCode(dependencies: Dependencies, key: EmailCodeKey, code: string): Promise<void> {
   const refusal = await attemptCode(dependencies, key, code);
   if (refusal) throw refusal;
+  await resetRateLimit(dependencies.db, ADDRESS_RATE_LIMIT, `${key.purpose}:${key.email}`);
 }
