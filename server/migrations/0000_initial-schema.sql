@@ -5,6 +5,8 @@ CREATE TYPE "public"."payment_disabled_reason" AS ENUM('unreadable', 'self_billi
 CREATE TYPE "public"."payment_status" AS ENUM('unpaid', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."unparseable_reason" AS ENUM('malformed', 'dtd_not_allowed', 'too_deep', 'too_many_elements', 'not_ubl', 'unsupported_document_type', 'processing_failed');--> statement-breakpoint
 CREATE TYPE "public"."validation" AS ENUM('valid', 'warnings', 'invalid');--> statement-breakpoint
+CREATE TYPE "public"."invite_role" AS ENUM('operator', 'processor');--> statement-breakpoint
+CREATE TYPE "public"."invite_status" AS ENUM('pending', 'accepted', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."auth_provider" AS ENUM('email', 'apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."email_code_purpose" AS ENUM('sign_in', 'add_email', 'company_ownership');--> statement-breakpoint
@@ -32,6 +34,11 @@ CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"hit_count" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"nonce" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -133,6 +140,19 @@ CREATE TABLE "payment_reminders" (
 	"company_id" uuid NOT NULL,
 	"local_date" date NOT NULL,
 	CONSTRAINT "payment_reminders_company_id_local_date_pk" PRIMARY KEY("company_id","local_date")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" "invite_role" NOT NULL,
+	"code" text NOT NULL,
+	"status" "invite_status" DEFAULT 'pending' NOT NULL,
+	"invited_by" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_email_code_unique" UNIQUE("email","code")
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -278,6 +298,8 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FORE
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_payment_started_by_users_id_fk" FOREIGN KEY ("payment_started_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_reminders" ADD CONSTRAINT "payment_reminders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "apple_tokens" ADD CONSTRAINT "apple_tokens_identity_id_user_identities_id_fk" FOREIGN KEY ("identity_id") REFERENCES "public"."user_identities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -311,6 +333,9 @@ CREATE INDEX "invoices_paid_account_index" ON "invoices" USING btree ("company_i
 CREATE INDEX "invoices_correction_index" ON "invoices" USING btree ("company_id","sender_peppol_id") WHERE "invoices"."is_correction";--> statement-breakpoint
 CREATE INDEX "invoices_paid_by_index" ON "invoices" USING btree ("paid_by") WHERE "invoices"."paid_by" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_payment_started_by_index" ON "invoices" USING btree ("payment_started_by") WHERE "invoices"."payment_started_by" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_pending_unique" ON "invites" USING btree ("company_id","email") WHERE "invites"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "invites_company_id_index" ON "invites" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "invites_invited_by_index" ON "invites" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
