@@ -47,7 +47,11 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // axios and fast-check document their default export's methods.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -27,6 +27,8 @@ function createProject(platform) {
     ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/emptyStyleSheet.ts',
+      // Metro uses the source too. The CommonJS build makes its worklets capture the whole react-native module.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       // Metro resolves all three to the package's source. A mix of builds has two gesture registries.
       '^react-native-gesture-handler$': GESTURE_HANDLER_SOURCE,
       '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,

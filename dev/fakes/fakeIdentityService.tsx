@@ -3,7 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { AppleBrandButton } from '../../src/adapters/identity/AppleBrandButton';
 import type { AppleCredential, IdentityButtonProps, IdentityService } from '../../src/services/identityService';
 import { Button } from '../../src/shared/ui/Button';
+import { Icon } from '../../src/shared/ui/Icon';
+import { Text } from '../../src/shared/ui/Text';
 import { TextField } from '../../src/shared/ui/TextField';
+import { Touchable } from '../../src/shared/ui/Touchable';
 import { showDevDialog } from './devDialog';
 import { MOCK_SERVER_URL } from './devSettings';
 
@@ -27,7 +30,16 @@ async function requestIdentityToken(provider: 'apple' | 'google', nonce?: string
 }
 
 function FakeGoogleButton({ label, onPress }: IdentityButtonProps): ReactElement {
-  return <Button variant="outline" size="large" icon="logo-google" label={label} onPress={onPress} />;
+  return (
+    <Touchable
+      onPress={onPress}
+      aria-label={label}
+      className="min-h-14 flex-row items-center justify-center gap-2 rounded-2xl border border-border-strong px-4"
+    >
+      <Icon name="logo-google" color="foreground" />
+      <Text variant="subheading">{label}</Text>
+    </Touchable>
+  );
 }
 
 export const fakeIdentityService: IdentityService = {

@@ -59,4 +59,6 @@ function AndroidDatePicker(props: DatePickerProps): null {
   return null;
 }
 
-export const DeviceDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+export function DeviceDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'ios' ? <IosDatePicker {...props} /> : <AndroidDatePicker {...props} />;
+}

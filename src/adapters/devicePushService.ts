@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { getI18n } from 'react-i18next';
 import { Platform } from 'react-native';
+import { i18n } from '../locales/i18n';
 import type { PushPermission, PushRegistration, PushService } from '../services/pushService';
 
 /** The server names this channel in every FCM message. */
@@ -22,7 +22,7 @@ async function registerDevice(): Promise<PushRegistration | null> {
   if (Platform.OS === 'android') {
     // Android 13 shows the permission prompt only after a channel exists.
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: getI18n().t('app:push.channelName'),
+      name: i18n.t('app:push.channelName'),
       importance: Notifications.AndroidImportance.HIGH,
       lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
     });

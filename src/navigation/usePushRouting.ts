@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanySelection } from '../providers/active-company/useActiveCompany';
 import { parsePushPayload, type PushPayload } from '../providers/push/pushPayload';
@@ -20,6 +20,7 @@ export function usePushRouting(): void {
   const navigation = useNavigation();
   const { activeCompany, companies, selectCompany } = useCompanySelection();
   const [openedPush, setOpenedPush] = useState<PushPayload | null>(null);
+  const lastRoutedPush = useRef<PushPayload | null>(null);
 
   async function findCompany(companyId: string) {
     const hasId = ({ id }: { id: string }) => id === companyId;
@@ -54,8 +55,8 @@ export function usePushRouting(): void {
   // The company's screens are registered only after the render that makes it active.
   const routablePush = openedPush?.companyId === activeCompany?.id ? openedPush : null;
   useEffect(() => {
-    if (!routablePush) return;
+    if (!routablePush || routablePush === lastRoutedPush.current) return;
+    lastRoutedPush.current = routablePush;
     navigation.dispatch(CommonActions.reset({ routes: getPushRoutes(routablePush) }));
-    setOpenedPush(null);
   }, [navigation, routablePush]);
 }

@@ -18,6 +18,7 @@ export function createInvoice(overrides: Partial<Schemas['Invoice']> = {}): Sche
     iban: 'SK8999990000002946118305',
     variableSymbol: '20270014',
     validation: 'valid',
+    paymentGroupId: overrides.id ?? 'invoice-1',
     paymentStatus: 'unpaid',
     paidAt: null,
     paidBy: null,
@@ -32,12 +33,12 @@ export function createInvoice(overrides: Partial<Schemas['Invoice']> = {}): Sche
 
 export function createInvoiceDetail(overrides: Partial<Schemas['InvoiceDetail']> = {}): Schemas['InvoiceDetail'] {
   return {
-    ...createInvoice(),
+    ...createInvoice(overrides),
     peppolMessageId: 'document-1',
     supplierVat: 'SK2020000011',
     supplierIco: '36000019',
     payeeName: 'Pražiareň Zrnko s.r.o.',
-    paymentReference: '20270014',
+    paymentReference: null,
     specificSymbol: null,
     constantSymbol: null,
     typeCode: '380',

@@ -41,13 +41,19 @@ export function offerBankLink(url: string) {
   return phone.hasBankApp;
 }
 
-export function setAndroidApiLevel(apiLevel: number) {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+const PRESET_PLATFORM = Platform.OS;
+
+/** Overrides the platform of the Jest preset until the end of the test. */
+export function setPlatform(platform: typeof Platform.OS, androidApiLevel = 35) {
+  Object.defineProperties(Platform, {
+    OS: { value: platform, configurable: true },
+    Version: { value: platform === 'android' ? androidApiLevel : '18.0', configurable: true },
+  });
 }
 
 export function resetPhone() {
   Object.assign(phone, createPhoneState());
-  if (Platform.OS === 'android') setAndroidApiLevel(35);
+  setPlatform(PRESET_PLATFORM);
   AppState.currentState = 'active';
   jest
     .mocked(AppState.addEventListener)

@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { ApiError, hasErrorStatus } from './apiError';
+import { ApiError, hasErrorStatus, isPermanentError } from './apiError';
 import type { Schemas } from './schemas';
 
 export interface AccessTokenManager {
@@ -42,7 +42,7 @@ export function createAccessTokenManager(options: AccessTokenManagerOptions): Ac
     } catch (error) {
       if (!isClosed && hasErrorStatus(error, 401, 403)) options.onSessionRejected();
       // Callers must not mistake a refused refresh for a refusal of their own request.
-      throw hasErrorStatus(error, 400, 403, 404) ? new ApiError('network') : error;
+      throw isPermanentError(error) ? new ApiError('network') : error;
     } finally {
       pendingRefresh = undefined;
     }

@@ -1,16 +1,19 @@
-import { queryOptions } from '@tanstack/react-query';
+import type { DataTag, QueryFunction, QueryKey } from '@tanstack/react-query';
 import type { Api } from './createSessionClient';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './schemas';
 
-export type ResourceQuery<Data> = ReturnType<typeof queryOptions<Data>>;
+export interface ResourceQuery<Data> {
+  queryKey: DataTag<QueryKey, Data, Error>;
+  queryFn: QueryFunction<Data>;
+}
 
 /** Returns the options of a query whose data is the response body of GET path. */
 export function getResourceQuery<Data>(api: Api, queryKey: readonly unknown[], path: string): ResourceQuery<Data> {
-  return queryOptions<Data>({
-    queryKey,
+  return {
+    queryKey: queryKey as ResourceQuery<Data>['queryKey'],
     queryFn: async ({ signal }) => (await api.get<Data>(path, { signal })).data,
-  });
+  };
 }
 
 export function getUserQuery(api: Api): ResourceQuery<Schemas['User']> {

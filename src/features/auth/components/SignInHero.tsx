@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
+import logo from '../../../../assets/splash-icon.png';
 import { getToday } from '../../../shared/format/dates';
 import { useColors } from '../../../shared/theme/useColors';
-import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { IllustrationRow } from './IllustrationRow';
 
@@ -16,8 +16,8 @@ const ROW_HEIGHT = 100;
 const CONTENT_HEIGHT = 540;
 
 const ILLUSTRATION_ROWS = [
-  { supplierName: 'Pražiareň Zrnko s.r.o.', number: 'FA-0014', amountCents: 124_050, dueInDays: 12, isPaid: false },
-  { supplierName: 'Pekáreň Klások s.r.o.', number: '0871', amountCents: 14_800, dueInDays: -6, isPaid: true },
+  { supplierName: 'Pražiareň Zrnko s.r.o.', number: '20270014', amountCents: 124_050, dueInDays: 12, isPaid: false },
+  { supplierName: 'Pekáreň Klások s.r.o.', number: '2026/0871', amountCents: 14_800, dueInDays: -6, isPaid: true },
 ];
 
 export function SignInHero(): ReactElement {
@@ -29,7 +29,7 @@ export function SignInHero(): ReactElement {
   const rowCount = Math.max(0, Math.floor(((height - top - bottom) / fontScale - CONTENT_HEIGHT) / ROW_HEIGHT));
 
   return (
-    <View className="grow overflow-hidden rounded-b-[32px] bg-tint" style={{ paddingTop: top }}>
+    <View className="grow overflow-hidden rounded-b-[32px] bg-tint dark:bg-background" style={{ paddingTop: top }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           {RING_RADII.map((radius) => (
@@ -39,9 +39,7 @@ export function SignInHero(): ReactElement {
       </View>
       <View className="w-full max-w-content grow self-center px-6 py-4">
         <View className="flex-row items-center gap-2.5">
-          <View className="h-9 w-9 items-center justify-center rounded-[10px] bg-primary">
-            <Icon name="file-tray-full" color="paper" />
-          </View>
+          <Image source={logo} alt="" aria-hidden style={{ width: 36, height: 36 }} />
           <Text variant="title">{t('appName')}</Text>
         </View>
         <View aria-hidden className="grow justify-center gap-2">
