@@ -11,7 +11,7 @@ export const invoices = {
     pendingForMember: 'Invoices start arriving once the owner finishes the registration in Peppol.',
     suspendedTitle: 'This company is suspended',
     suspendedMessage: 'You can still read and export. New invoices wait until support restores the company.',
-    contactSupport: 'Contact',
+    contactSupport: 'Contact support',
     closedTitle: 'This company is closed',
     closedMessage: 'Export its invoices before they are deleted.',
     exportAll: 'Export',

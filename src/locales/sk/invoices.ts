@@ -11,7 +11,7 @@ export const invoices = {
     pendingForMember: 'Faktúry začnú chodiť, keď vlastník dokončí registráciu v sieti Peppol.',
     suspendedTitle: 'Firma je pozastavená',
     suspendedMessage: 'Faktúry môžete čítať a exportovať. Nové počkajú, kým podpora firmu neobnoví.',
-    contactSupport: 'Napísať',
+    contactSupport: 'Kontaktovať podporu',
     closedTitle: 'Firma je zatvorená',
     closedMessage: 'Exportujte si faktúry skôr, než budú vymazané.',
     exportAll: 'Exportovať',

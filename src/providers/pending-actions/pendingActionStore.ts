@@ -20,7 +20,7 @@ interface PendingActionState {
   actions: PendingAction[];
 }
 
-export type PendingActionStore = Mutate<StoreApi<PendingActionState>, [['zustand/persist', PendingActionState]]>;
+export type PendingActionStore = Mutate<StoreApi<PendingActionState>, [['zustand/persist', unknown]]>;
 
 /** The storage key contains `userId`, so a session can only load and send the actions of its own user. */
 export function createPendingActionStore(userId: string): PendingActionStore {

@@ -1,4 +1,4 @@
-import { type InfiniteData, infiniteQueryOptions } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import type { Api } from '../../../shared/api/createSessionClient';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import type { InvoiceFilter, Schemas } from '../../../shared/api/schemas';
@@ -13,23 +13,27 @@ export interface InvoiceListParameters {
   search: string;
 }
 
-type InvoiceListQuery = ReturnType<
-  typeof infiniteQueryOptions<InvoicePage, Error, InfiniteData<InvoicePage>, readonly unknown[], string | undefined>
+type InvoiceListQuery = UseInfiniteQueryOptions<
+  InvoicePage,
+  Error,
+  InfiniteData<InvoicePage>,
+  QueryKey,
+  string | undefined
 >;
 
 export const INVOICE_FILTERS: InvoiceFilter[] = ['all', 'unpaid', 'overdue', 'paid'];
 
 export function getInvoiceListQuery(api: Api, { companyId, filter, search }: InvoiceListParameters): InvoiceListQuery {
-  return infiniteQueryOptions({
-    queryKey: queryKeys.getInvoiceListKey(companyId, filter, search) as readonly unknown[],
+  return {
+    queryKey: queryKeys.getInvoiceListKey(companyId, filter, search),
     queryFn: async ({ pageParam, signal }) => {
       const params = { filter, search: search || undefined, cursor: pageParam };
       return (await api.get<InvoicePage>(`/companies/${companyId}/invoices`, { params, signal })).data;
     },
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     meta: { isPersisted: search === '' },
-  });
+  };
 }
 
 export function getInvoiceSummaryQuery(api: Api, companyId: string): ResourceQuery<Schemas['InvoiceSummary']> {

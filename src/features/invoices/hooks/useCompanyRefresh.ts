@@ -1,9 +1,8 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { invalidateCompany } from '../../../shared/api/invalidateCompany';
+import { usePullToRefresh } from '../../../shared/ui/usePullToRefresh';
 
-/** Pull to refresh. isRefreshing ignores background refetches, which must not show the spinner. */
-export function useCompanyRefresh(companyId: string): { isRefreshing: boolean; onRefresh: () => void } {
+export function useCompanyRefresh(companyId: string): ReturnType<typeof usePullToRefresh> {
   const queryClient = useQueryClient();
-  const { isPending, mutate } = useMutation({ mutationFn: () => invalidateCompany(queryClient, companyId) });
-  return { isRefreshing: isPending, onRefresh: () => mutate() };
+  return usePullToRefresh(() => invalidateCompany(queryClient, companyId));
 }

@@ -9,7 +9,7 @@ import { getDocumentRequest } from '../api/invoiceFiles';
 import type { InvoiceDetail } from '../invoiceTypes';
 
 /** Offers the PDF and the XML in one share sheet. A PDF that the server cannot render does not hold back the XML. */
-export function useShareInvoice(invoice: InvoiceDetail): UseMutationResult<void, Error, void> {
+export function useShareInvoice(invoice: InvoiceDetail): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('invoices');
   const { files } = useServices();
   const downloadFile = useFileDownload();
@@ -34,7 +34,7 @@ export function useShareInvoice(invoice: InvoiceDetail): UseMutationResult<void,
   });
 }
 
-export function useSaveXml(invoice: InvoiceDetail): UseMutationResult<void, Error, void> {
+export function useSaveXml(invoice: InvoiceDetail): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('invoices');
   const { files } = useServices();
   const downloadFile = useFileDownload();

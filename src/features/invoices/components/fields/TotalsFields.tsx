@@ -24,7 +24,7 @@ export function TotalsFields({ fields }: { fields: InvoiceFields }): ReactElemen
               key={index}
               title={vatRate ? t('fields.vatRate', { rate: formatDecimal(vatRate) }) : t('fields.vat')}
               description={joinParts([
-                taxableCents !== null && t('fields.taxBase', { amount: formatAmount(taxableCents) }),
+                taxableCents !== null && t('fields.taxBase', { amount: formatMoney(taxableCents, currency) }),
                 exemptionReason,
               ])}
               trailing={<Amount amountCents={vatCents} currency={currency} />}
