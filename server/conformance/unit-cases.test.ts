@@ -22,7 +22,7 @@ describe('official unit cases of 3.0.21', () => {
   });
 
   it.each(cases)('$name', ({ test }) => {
-    const document = test.children.find(({ name }) => name === 'Invoice' || name === 'CreditNote');
+    const document = test.children.find(({ name }) => name !== 'assert');
 
     const { findings } = validateDocument(document, '3.0.21');
 

@@ -4,7 +4,7 @@ import { selectPaths, selectRoot } from '../../rule-builders.js';
 import type { RuleGroup } from '../../rule.js';
 import type { UblDocument } from '../../ubl-document.js';
 import { findAll, getNormalizedText, getTexts, hasElement } from '../../ubl-query.js';
-import { getDouble } from '../../values/double.js';
+import { getDouble, isNonNegative } from '../../values/double.js';
 import { normalizeSpace } from '../../values/text.js';
 import { DOCUMENT_CURRENCY_AMOUNTS } from '../paths.js';
 
@@ -63,7 +63,7 @@ function haveVatTotalsSameSign(root: XmlElement): boolean {
       .map(getDouble);
   });
   return (
-    totalsPerCurrency.every((totals) => totals.some((total) => total >= 0)) ||
+    totalsPerCurrency.every((totals) => totals.some(isNonNegative)) ||
     totalsPerCurrency.every((totals) => totals.some((total) => total <= 0))
   );
 }
