@@ -35,6 +35,7 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Yes, sign out',
     message: 'Notifications stop and the invoices saved on this phone are erased. They stay in your account.',
     unsent_one: '{{count}} change of paid status has not been sent yet. If you sign out now, it will be lost.',
     unsent_other: '{{count}} changes of paid status have not been sent yet. If you sign out now, they will be lost.',

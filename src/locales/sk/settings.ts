@@ -38,6 +38,7 @@ export const settings = {
   signOut: {
     action: 'Odhlásiť sa',
     title: 'Odhlásiť sa?',
+    confirm: 'Áno, odhlásiť',
     message: 'Upozornenia prestanú chodiť a faktúry uložené v telefóne sa vymažú. Vo vašom účte zostanú.',
     unsent_one: '{{count}} zmena stavu úhrady ešte nie je odoslaná. Ak sa teraz odhlásite, stratí sa.',
     unsent_few: '{{count}} zmeny stavu úhrady ešte nie sú odoslané. Ak sa teraz odhlásite, stratia sa.',

@@ -28,7 +28,7 @@ export function InviteForm({ companyId, onSent }: InviteFormProps): ReactElement
       .pipe(z.email(t('invite.invalidEmail'))),
     role: z.enum(INVITE_ROLES),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '', role: 'operator' } });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '', role: 'operator' as const } });
 
   const sendInvite = form.handleSubmit((invite) =>
     creation.mutate(invite, {

@@ -15,7 +15,7 @@ export function useSignOut(): () => Promise<void> {
     const isConfirmed = await confirm({
       title: t('signOut.title'),
       message: unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message'),
-      confirmLabel: t('signOut.action'),
+      confirmLabel: t('signOut.confirm'),
       isDestructive: unsentCount > 0,
     });
     if (!isConfirmed) return;

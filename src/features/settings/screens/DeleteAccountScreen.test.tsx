@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { createMember, pressControl } from '../../../testing/companySteps';
+import { createCompany } from '../../../testing/factories';
+import { fakeApi } from '../../../testing/fakeApi';
+import { phone } from '../../../testing/phone';
+import { renderSignedInApp } from '../../../testing/renderApp';
+
+async function openDeletion(companies = [createCompany()]) {
+  const members = [createMember(), createMember({ userId: 'user-2', email: 'marek@lipka.sk', role: 'operator' })];
+  fakeApi.setRoute('GET /companies/:companyId/members', { items: members });
+  await renderSignedInApp({ companies });
+  await pressControl('Settings', companies.length > 0 ? 'tab' : 'button');
+  await pressControl('Delete account');
+}
+
+it('blocks the deletion for a sole owner', async () => {
+  await openDeletion();
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+it('offers the full export and the deletion after a hand-over', async () => {
+  fakeApi.setRoute('PATCH /companies/company-1/members/user-2', () =>
+    fakeApi.setRoute('GET /companies', { items: [createCompany({ isSoleOwner: false })] }),
+  );
+  await openDeletion();
+
+  await pressControl(/^Hand over/);
+  await pressControl(/marek@lipka.sk/);
+  await pressControl('Make owner');
+
+  expect(screen.getByRole('button', { name: /Export everything/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
+});
+
+it('shows the balance, the members and both duties before a company is closed', async () => {
+  await openDeletion();
+
+  await pressControl(/^Close company/);
+
+  for (const text of [
+    'Wallet balance: 19,70 €',
+    'marek@lipka.sk',
+    'Keep the XML files for 10 years',
+    'Select another provider',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('deletes the account of a user without a company and erases the session', async () => {
+  fakeApi.setRoute('DELETE /me', null);
+  await openDeletion([]);
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+
+  expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+  expect(phone.keychain.has('session')).toBe(false);
+});
