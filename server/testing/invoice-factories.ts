@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../src/dependencies.js';
 import { getCompanyForUpdate } from '../src/modules/companies/company-rows.js';
-import { insertInvoice, type NewInvoice } from '../src/modules/invoices/store-invoice.js';
+import { insertInvoice, insertOversizedInvoice, type NewInvoice } from '../src/modules/invoices/store-invoice.js';
 import { invoices, type InvoiceRow } from '../src/modules/invoices/tables.js';
 import { createUnparseableInspection, type Inspection } from '../src/peppol/ubl/inspection.js';
 
@@ -16,7 +16,7 @@ interface DeliveryOptions {
   receivedAt?: Date;
 }
 
-export const SUPPLIER_PEPPOL_ID = '0245:2120000102';
+const SUPPLIER_PEPPOL_ID = '0245:2120000102';
 export const SUPPLIER_IBAN = 'SK6999990000002710000004';
 
 export const DEFAULT_INSPECTION: Inspection = {
@@ -90,6 +90,11 @@ export async function createInvoiceFromXml(
     { document, xmlPath: await dependencies.fileStore.create(bytes) },
     options,
   );
+}
+
+export function createOversizedInvoice({ db, clock }: Store, company: { id: string }): Promise<string | null> {
+  const delivery = { companyId: company.id, peppolMessageId: randomUUID(), senderPeppolId: SUPPLIER_PEPPOL_ID };
+  return db.transaction((tx) => insertOversizedInvoice(tx, { ...delivery, receivedAt: clock.now() }));
 }
 
 export function readFieldInvoice(fileName: string): Buffer {

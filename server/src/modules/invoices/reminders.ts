@@ -52,7 +52,7 @@ export async function enqueueReminders(db: Database, clock: Clock): Promise<void
     await db.transaction(async (tx) => {
       const { rowCount } = await tx.insert(paymentReminders).values({ companyId, localDate }).onConflictDoNothing();
       if (rowCount === 0) return;
-      await enqueuePush(tx, { roles: ['owner', 'operator'], payload: { type: 'reminder', companyId }, invoiceCount });
+      await enqueuePush(tx, { roles: ['owner', 'operator'], payload: { type: 'reminder', companyId, invoiceCount } });
     });
   }
   await db.delete(paymentReminders).where(lt(paymentReminders.localDate, localDate));
