@@ -1,5 +1,6 @@
 CREATE TYPE "public"."company_status" AS ENUM('pending_registration', 'active', 'suspended', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'operator', 'processor');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('stored', 'failed', 'oversized');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('invoice', 'credit_note', 'unparseable', 'oversized');--> statement-breakpoint
 CREATE TYPE "public"."payment_disabled_reason" AS ENUM('unreadable', 'self_billing', 'credit_note', 'amount_not_positive', 'direct_debit', 'paid_by_card', 'paid_in_cash', 'iban_missing', 'iban_invalid', 'currency_not_eur');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('unpaid', 'paid');--> statement-breakpoint
@@ -81,6 +82,24 @@ CREATE TABLE "participants" (
 	"legal_name" text,
 	"official_email" text,
 	"encrypted_webhook_secret" text
+);
+--> statement-breakpoint
+CREATE TABLE "company_polls" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"polled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "open_deliveries" (
+	"company_id" uuid NOT NULL,
+	"document_id" text NOT NULL,
+	"sender_peppol_id" text NOT NULL,
+	"status" "delivery_status" NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"processing_failure_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"last_error" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "open_deliveries_company_id_document_id_pk" PRIMARY KEY("company_id","document_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invoices" (
@@ -294,6 +313,8 @@ CREATE TABLE "wallet_transactions" (
 ALTER TABLE "companies" ADD CONSTRAINT "companies_registrant_id_users_id_fk" FOREIGN KEY ("registrant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_polls" ADD CONSTRAINT "company_polls_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_deliveries" ADD CONSTRAINT "open_deliveries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_payment_started_by_users_id_fk" FOREIGN KEY ("payment_started_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
