@@ -5,9 +5,14 @@ import { useApi } from '../../../providers/session/useSession';
 import type { Schemas } from '../../../shared/api/schemas';
 import { getInvoiceSummaryQuery } from '../api/invoiceQueries';
 
-/** Returns the counts and totals with the pending actions applied, or undefined until they are loaded. */
-export function useInvoiceSummary(companyId: string): Schemas['InvoiceSummary'] | undefined {
-  const { data } = useQuery(getInvoiceSummaryQuery(useApi(), companyId));
+interface InvoiceSummaryState {
+  /** The counts and totals with the pending actions applied. */
+  summary: Schemas['InvoiceSummary'] | undefined;
+  isPending: boolean;
+}
+
+export function useInvoiceSummary(companyId: string): InvoiceSummaryState {
+  const { data, isPending } = useQuery(getInvoiceSummaryQuery(useApi(), companyId));
   const overlay = useOverlay();
-  return data && overlaySummary(data, companyId, overlay);
+  return { summary: data && overlaySummary(data, companyId, overlay), isPending };
 }

@@ -1,10 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { createInvoice } from '../../../testing/invoiceFactories';
 import { getPaidRequests, pressButton, renderInvoiceDetail } from '../../../testing/invoiceSteps';
-import { phone, setAndroidApiLevel } from '../../../testing/phone';
+import { phone, setPlatform } from '../../../testing/phone';
 import { advanceTime } from '../../../testing/phoneEvents';
 import { restartApp } from '../../../testing/renderApp';
 
@@ -69,10 +68,8 @@ describe('Pay', () => {
   });
 
   it('offers the link as a button where browsers cannot be excluded', async () => {
-    const platformReplacement = jest.replaceProperty(Platform, 'OS', 'android');
-    setAndroidApiLevel(29);
+    setPlatform('android', 29);
     await renderInvoiceDetail();
-    platformReplacement.restore();
 
     await pressPay();
     await pressButton('Open payment link');

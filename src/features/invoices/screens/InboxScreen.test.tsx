@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createCompany } from '../../../testing/factories';
-import { fakeApi } from '../../../testing/fakeApi';
+import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { createInvoiceDetail, createInvoiceSummary } from '../../../testing/invoiceFactories';
 import { createInvoices, getInvoiceRow, pressButton, renderInbox, selectFilter } from '../../../testing/invoiceSteps';
 import { phone } from '../../../testing/phone';
@@ -102,6 +102,17 @@ describe('InboxScreen', () => {
 
     await selectFilter('Paid');
 
+    expect(getInvoiceRow('FA-1')).toBeOnTheScreen();
+  });
+
+  it('keeps the cached rows and offers a retry when a refresh takes over 15 s', async () => {
+    await renderInbox(createInvoices(1));
+    fakeApi.setRoute('GET /companies/:companyId/invoices', hangRequest);
+
+    await receivePush({ type: 'reminder', companyId: 'company-1' });
+    await advanceTime(15_050);
+
+    expect(screen.getByRole('button', { name: 'The list could not be refreshed.' })).toBeOnTheScreen();
     expect(getInvoiceRow('FA-1')).toBeOnTheScreen();
   });
 

@@ -16,7 +16,7 @@ interface InboxFiltersProps {
 export function InboxFilters({ companyId, selectedFilter, onSelect }: InboxFiltersProps): ReactElement {
   const { t } = useTranslation('invoices');
   const gutter = useGutter();
-  const summary = useInvoiceSummary(companyId);
+  const { summary } = useInvoiceSummary(companyId);
   const counts: Partial<Record<InvoiceFilter, number>> = {
     unpaid: summary?.unpaidCount,
     overdue: summary?.overdueCount,

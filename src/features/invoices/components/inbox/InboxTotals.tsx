@@ -34,11 +34,11 @@ function Total({ label, count, amounts, color }: TotalProps): ReactElement {
   );
 }
 
-export function InboxTotals({ companyId }: { companyId: string }): ReactElement {
+export function InboxTotals({ companyId }: { companyId: string }): ReactElement | null {
   const { t } = useTranslation('invoices');
-  const summary = useInvoiceSummary(companyId);
+  const { summary, isPending } = useInvoiceSummary(companyId);
 
-  if (!summary) {
+  if (isPending) {
     return (
       <View className="flex-row gap-8">
         <Skeleton className="h-11 flex-1" />
@@ -46,6 +46,8 @@ export function InboxTotals({ companyId }: { companyId: string }): ReactElement 
       </View>
     );
   }
+
+  if (!summary) return null;
 
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">

@@ -17,6 +17,7 @@ import { useTogglePaid } from '../../hooks/useTogglePaid';
 import { EmptyList } from './EmptyList';
 import { InvoiceRow } from './InvoiceRow';
 import { NextPageStatus } from './NextPageStatus';
+import { RefreshFailedBanner } from './RefreshFailedBanner';
 import { UnchargedRow } from './UnchargedRow';
 
 type ListItem = Schemas['InvoicePage']['items'][number];
@@ -107,7 +108,12 @@ export function InvoiceList({ header, onSearchAll, ...parameters }: InvoiceListP
           progressBackgroundColor={colors.surface}
         />
       }
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {query.isRefetchError && !query.isFetching && <RefreshFailedBanner onRetry={onRefresh} />}
+        </>
+      }
       ListEmptyComponent={<View style={{ paddingHorizontal: gutter }}>{emptyContent}</View>}
       ListFooterComponent={
         <View className="min-h-20 items-center justify-center" style={{ paddingHorizontal: gutter }}>
