@@ -40,7 +40,7 @@ export const PDF_LABELS = {
   variableSymbol: { sk: 'Variabilný symbol', en: 'Variable symbol' },
   specificSymbol: { sk: 'Špecifický symbol', en: 'Specific symbol' },
   constantSymbol: { sk: 'Konštantný symbol', en: 'Constant symbol' },
-  paymentReference: { sk: 'Referencia platby', en: 'Payment reference' },
+  paymentReference: { sk: 'Referencia platby', en: 'Reference' },
   mandateId: { sk: 'Mandát na inkaso', en: 'Mandate' },
   account: { sk: 'Číslo účtu', en: 'Account number' },
 

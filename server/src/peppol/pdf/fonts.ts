@@ -42,7 +42,7 @@ function loadFont(specifier: string): LoadedFont {
   function layout(text: string, features: string[] = []): object {
     const shapePair = features.includes('tnum') ? shapeFigures : shapeText;
     const shaped = [...text].map((character, index, characters) =>
-      shapePair(character + (characters[index + 1] ?? '')),
+      shapePair(getKerningPair(character, characters[index + 1])),
     );
     // PDFKit scales these positions in place, and then reads advanceWidth.
     const positions = shaped.map(({ xAdvance }) => ({ xAdvance, yAdvance: 0, xOffset: 0, yOffset: 0 }));
@@ -61,6 +61,11 @@ function loadFont(specifier: string): LoadedFont {
     getCharacterWidth: (character, hasTabularFigures) =>
       (hasTabularFigures ? shapeFigures : shapeText)(character).xAdvance / font.unitsPerEm,
   };
+}
+
+/** Spaces are not kerned: at small sizes, Inter would set "1 kg" almost as one word. */
+function getKerningPair(character: string, nextCharacter = ' '): string {
+  return character === ' ' || nextCharacter === ' ' ? character : character + nextCharacter;
 }
 
 /** Returns a memoized function that shapes the first character of `pair`, which holds one or two characters. */

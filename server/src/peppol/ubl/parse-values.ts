@@ -4,6 +4,8 @@ import { isExists } from 'date-fns/isExists';
 /** Exclusive. A sum of 9,000 such amounts is still a safe integer. */
 const MAX_AMOUNT_CENTS = 1e12;
 const MAX_DECIMAL_LENGTH = 40;
+/** Far above every `maxLength`. Normalizing a text node of 50 MB would take gigabytes of memory. */
+const MAX_SOURCE_TEXT_LENGTH = 100_000;
 /** An earlier year is a serializer's default value, such as 0001-01-01. */
 const MIN_YEAR = 1900;
 
@@ -14,12 +16,12 @@ const INVISIBLE_CHARACTERS = /\p{Format}|[^\P{Control}\s]/gu;
 
 /** Returns `text` on one line, with single spaces, and truncated with an ellipsis to `maxLength`. */
 export function parseText(text: string | undefined, maxLength: number): string | null {
-  return truncateText(removeInvisibleCharacters(text).replace(/\s+/g, ' '), maxLength);
+  return truncateText(sanitizeText(text).replace(/\s+/g, ' '), maxLength);
 }
 
 /** Like parseText, but keeps line breaks. */
 export function parseMultilineText(text: string | undefined, maxLength: number): string | null {
-  const normalizedText = removeInvisibleCharacters(text).replace(/\s+/g, (run) => (run.includes('\n') ? '\n' : ' '));
+  const normalizedText = sanitizeText(text).replace(/\s+/g, (run) => (run.includes('\n') ? '\n' : ' '));
   return truncateText(normalizedText, maxLength);
 }
 
@@ -46,8 +48,8 @@ export function parseDate(text: string | undefined): string | null {
   return isValid ? `${year}-${month}-${day}` : null;
 }
 
-function removeInvisibleCharacters(text = ''): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
+function sanitizeText(text = ''): string {
+  return text.trim().slice(0, MAX_SOURCE_TEXT_LENGTH).toWellFormed().replace(INVISIBLE_CHARACTERS, '');
 }
 
 function truncateText(text: string, maxLength: number): string | null {
