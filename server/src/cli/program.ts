@@ -1,6 +1,8 @@
 import type { Command } from 'commander';
 import { registerBankCommands } from './bank-commands.js';
 import type { CommandContext } from './command-context.js';
+import { registerCompanyCommands } from './company-commands.js';
+import { registerDocumentCommands } from './document-commands.js';
 import { registerInspectInvoiceCommand } from './inspect-invoice.js';
 import { registerMigrateCommand } from './migrate.js';
 import { registerWalletCommands } from './wallet-commands.js';
@@ -8,6 +10,10 @@ import { registerWalletCommands } from './wallet-commands.js';
 const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => void)[] = [
   registerInspectInvoiceCommand,
   registerMigrateCommand,
+  registerBankCommands,
+  registerWalletCommands,
+  registerCompanyCommands,
+  registerDocumentCommands,
 ];
 
 export function registerCommands(program: Command, context: CommandContext): Command {

@@ -13,8 +13,7 @@ export function notifyOfCredit(
 ): Promise<void> {
   return enqueuePush(tx, {
     roles: RECIPIENT_ROLES,
-    payload: { type: 'top_up_credited', companyId, topUpId },
-    amountCents,
+    payload: { type: 'top_up_credited', companyId, topUpId, amountCents },
   });
 }
 
