@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { API_URL } from './addresses';
+import { API_URL, PREVIEW_PORT } from './addresses';
 import { sendRequest } from './http';
 import { callConsole, setBalance, waitForValue } from './mockServers';
 
@@ -65,10 +65,19 @@ export async function sendInvoice(company: TestCompany, document: Buffer | Recor
   });
 }
 
+/** Opens the app signed out. It blocks the bundler's socket, so that saving a file does not reload a running test. */
+export async function openApp(page: Page): Promise<void> {
+  await page.routeWebSocket(
+    ({ port }) => port === String(PREVIEW_PORT),
+    () => {},
+  );
+  await page.goto('/');
+}
+
 /** Opens the app with a stored session of `user`, as after an earlier sign-in. */
 export async function openAppAs(page: Page, user: { email: string }): Promise<void> {
   const { userId, refreshToken } = await callConsole('POST', '/sessions', { email: user.email });
-  await page.goto('/');
+  await openApp(page);
   await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ userId, refreshToken }));
   await page.reload();
 }
