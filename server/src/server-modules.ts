@@ -1,5 +1,6 @@
 import { companiesModule } from './modules/companies/module.js';
 import { companyClosureModule } from './modules/company-closure/module.js';
+import { ingestionModule } from './modules/ingestion/module.js';
 import { walletModule } from './modules/wallet/module.js';
 import { exportsModule } from './modules/exports/module.js';
 import { invoicesModule } from './modules/invoices/module.js';
@@ -21,4 +22,5 @@ export const SERVER_MODULES: ServerModule[] = [
   walletModule,
   companiesModule,
   companyClosureModule,
+  ingestionModule,
 ];

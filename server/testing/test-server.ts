@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 import type { InjectOptions } from 'fastify';
 import { Logger, runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
+import { startMockAccessPoint } from '../dev/access-point/mock-access-point.js';
 import { dropDatabase } from '../dev/database.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
 import { createRecordingPushSender } from '../dev/recording-push-sender.js';
@@ -30,11 +31,21 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer(options: { environment?: Environment; overrides?: Partial<Dependencies> } = {}) {
   const databaseUrl = await createThrowawayDatabase(inject('templateDatabaseName'));
   const fileDirectory = await mkdtemp(join(tmpdir(), 'prijato-files-'));
+  const clock = createTestClock();
+  const accessPoint = await startMockAccessPoint({
+    clock,
+    postWebhook: async (url, headers, body): Promise<number> =>
+      (await app.inject({ method: 'POST', url, headers, body })).statusCode,
+  });
   const config = {
-    ...loadConfig({ ...DEVELOPMENT_ENVIRONMENT, FILE_STORE_DIRECTORY: fileDirectory, ...options.environment }),
+    ...loadConfig({
+      ...DEVELOPMENT_ENVIRONMENT,
+      ...accessPoint.environment,
+      FILE_STORE_DIRECTORY: fileDirectory,
+      ...options.environment,
+    }),
     DATABASE_URL: databaseUrl,
   };
-  const clock = createTestClock();
   const emails: Email[] = [];
   const pushSender = createRecordingPushSender();
   const logLines: string[] = [];
@@ -51,6 +62,7 @@ export async function startTestServer(options: { environment?: Environment; over
 
   beforeEach(async ({ onTestFailed }) => {
     clock.reset();
+    accessPoint.clearFaults();
     emails.length = 0;
     pushSender.pushes.length = 0;
     logLines.length = 0;
@@ -60,6 +72,7 @@ export async function startTestServer(options: { environment?: Environment; over
   afterAll(async () => {
     await app.close();
     await dependencies.close();
+    await accessPoint.stop();
     await Promise.all([dropDatabase(databaseUrl), rm(fileDirectory, { recursive: true })]);
   });
 
@@ -67,6 +80,7 @@ export async function startTestServer(options: { environment?: Environment; over
     app,
     db,
     dependencies,
+    accessPoint,
     clock,
     emails,
     pushes: pushSender.pushes,
@@ -89,7 +103,22 @@ export async function startTestServer(options: { environment?: Environment; over
     /** Runs every due job, and those that they enqueue. `includeDelayed` first makes delayed jobs and retries due. */
     async runJobs({ includeDelayed = false } = {}) {
       if (includeDelayed) await db.execute(sql`update graphile_worker._private_jobs set run_at = now()`);
-      await runOnce({ pgPool: db.$client, taskList, noHandleSignals: true, logger: new Logger(() => () => {}) });
+      // A run can end while the queue of its last job is still locked, which hides that queue's next job.
+      const countDueJobs = () =>
+        db.$count(
+          sql`graphile_worker.jobs`,
+          sql`run_at <= now() and attempts < max_attempts and locked_at is null and task_identifier in ${Object.keys(taskList)}`,
+        );
+      const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+      do {
+        await runOnce({
+          pgPool: db.$client,
+          taskList,
+          preset,
+          noHandleSignals: true,
+          logger: new Logger(() => () => {}),
+        });
+      } while ((await countDueJobs()) > 0);
     },
 
     /** Runs the job of scheduleJob(`name`) once, then the jobs that it enqueues. */

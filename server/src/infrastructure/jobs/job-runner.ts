@@ -6,6 +6,7 @@ import type { Config } from '../config/config.js';
 import { createDatabase, createPool, type Database } from '../database/database.js';
 import { recordHeartbeat, unlockAbandonedJobs } from './heartbeat.js';
 import type { JobHandler } from './job.js';
+import { nudgeWorkersAfterJobs } from './named-queues.js';
 import { createTaskList } from './task-list.js';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
@@ -39,6 +40,7 @@ async function runPool({ db, handlers, concurrency, logger, stopSignal }: PoolOp
   const events = new EventEmitter() as WorkerEvents;
   let heartbeatTimer: NodeJS.Timeout | undefined;
   events.once('pool:create', ({ workerPool }) => (heartbeatTimer = startHeartbeat(db, workerPool.id, logger)));
+  events.once('pool:create', ({ workerPool }) => nudgeWorkersAfterJobs(events, workerPool));
   const poolEnd = new AbortController();
   const endSignal = AbortSignal.any([stopSignal, poolEnd.signal]);
   // After either event a finished job can stay locked. It is released once this pool's heartbeat has stopped.

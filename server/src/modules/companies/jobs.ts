@@ -14,6 +14,7 @@ export const activateCompanyJob = defineJob('activate_company', z.object({ compa
   timeoutMs: 3 * 60_000,
 });
 export const writeParticipantAccessJob = defineJob('write_participant_access', z.object({}));
+export const renewWebhookJob = defineJob('renew_webhook', z.object({ peppolId: z.string() }));
 
 /** Handled by the ingestion module. */
 export const fetchDocumentsJob = defineJob('fetch_documents', receiverSchema, {

@@ -1,0 +1,81 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { ThrottledError } from '../../adapters/access-point/access-point.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Queryable } from '../../infrastructure/database/database.js';
+import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
+import { describeError } from '../../infrastructure/logger.js';
+import { enqueueFetch, receiverSchema, type Receiver } from '../companies/jobs.js';
+import { getNextAttemptTime, matchDeliveries } from './open-deliveries.js';
+import { openDeliveries, type OpenDeliveryRow } from './tables.js';
+
+const BATCH_SIZE = 20;
+
+export const acknowledgeDocumentsJob = defineJob('acknowledge_documents', receiverSchema, {
+  priority: 'acknowledgement',
+  timeoutMs: 3 * 60_000,
+});
+
+/** It shares the fetch's queue, so the access point's list never changes while a fetch works through it. */
+export function enqueueAcknowledgement(db: Queryable, { companyId, peppolId }: Receiver, delayMs = 0): Promise<void> {
+  const options = { queueName: peppolId, jobKey: `acknowledge:${companyId}`, delayMs };
+  return enqueueJob(db, acknowledgeDocumentsJob, { companyId, peppolId }, options);
+}
+
+/**
+ * Marks a batch as failed before its requests are sent. After a crash or a lost response the documents are then
+ * fetched again, since a repeated acknowledgement could hit a new document with the same documentId and lose it.
+ */
+function takeStoredDeliveries(db: Queryable, companyId: string): Promise<OpenDeliveryRow[]> {
+  const { documentId, status } = openDeliveries;
+  const isOfCompany = eq(openDeliveries.companyId, companyId);
+  const batchIds = db
+    .select({ documentId })
+    .from(openDeliveries)
+    .where(and(isOfCompany, eq(status, 'stored')))
+    .limit(BATCH_SIZE);
+  return db
+    .update(openDeliveries)
+    .set({ status: 'failed', nextAttemptAt: null })
+    .where(and(isOfCompany, sql`${documentId} = any(array(${batchIds}))`))
+    .returning();
+}
+
+async function handleFailure(
+  { db, clock, logger }: Dependencies,
+  receiver: Receiver,
+  delivery: OpenDeliveryRow,
+  err: unknown,
+): Promise<void> {
+  const isDelivery = matchDeliveries(delivery.companyId, [delivery.documentId]);
+  if (err instanceof ThrottledError) {
+    await db.update(openDeliveries).set({ status: 'stored' }).where(isDelivery);
+    return enqueueAcknowledgement(db, receiver, err.retryAfterMs);
+  }
+  logger.warn({ err, companyId: receiver.companyId }, 'acknowledgement failed');
+  const now = clock.now();
+  const nextAttemptAt = getNextAttemptTime(now, delivery.failureCount);
+  await db
+    .update(openDeliveries)
+    .set({ failureCount: delivery.failureCount + 1, nextAttemptAt, lastError: describeError(err).message })
+    .where(isDelivery);
+  await enqueueFetch(db, receiver, 'retry', nextAttemptAt.getTime() - now.getTime());
+}
+
+export async function acknowledgeDocuments(dependencies: Dependencies, receiver: Receiver): Promise<void> {
+  const { db, accessPoint } = dependencies;
+  const deliveries = await takeStoredDeliveries(db, receiver.companyId);
+  if (deliveries.length === BATCH_SIZE) await enqueueAcknowledgement(db, receiver);
+
+  const acknowledgedIds: string[] = [];
+  const failures = new Map<OpenDeliveryRow, unknown>();
+  await Promise.all(
+    deliveries.map((delivery) =>
+      accessPoint.documents.acknowledgeDocument(receiver.peppolId, delivery.documentId).then(
+        () => acknowledgedIds.push(delivery.documentId),
+        (error: unknown) => failures.set(delivery, error),
+      ),
+    ),
+  );
+  await db.delete(openDeliveries).where(matchDeliveries(receiver.companyId, acknowledgedIds));
+  for (const [delivery, error] of failures) await handleFailure(dependencies, receiver, delivery, error);
+}
