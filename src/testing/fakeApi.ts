@@ -45,6 +45,9 @@ function matchRoute(route: string, { method, path }: Pick<ApiRequest, 'method' |
 
 /** The network of the component tests. */
 export const fakeApi = {
+  /** False makes every request fail although the phone has a network. */
+  isReachable: true,
+
   /** response is a body, an error reply, or a function of the request that returns one. The latest wins. */
   setRoute(route: string, response: object | string | null | ((request: ApiRequest) => unknown)) {
     routes.unshift({ route, response });
@@ -61,7 +64,7 @@ export const fakeApi = {
   },
 
   async handleRequest({ method, url, headers, body = undefined }): Promise<ApiReply> {
-    if (!phone.isConnected) failConnection();
+    if (!phone.isConnected || !fakeApi.isReachable) failConnection();
     const { pathname: path, searchParams } = new URL(url);
     const match = routes.find(({ route }) => matchRoute(route, { method, path }));
     const params = (match && matchRoute(match.route, { method, path })) ?? {};
@@ -75,6 +78,7 @@ export const fakeApi = {
   },
 
   reset() {
+    fakeApi.isReachable = true;
     routes = [];
     requests = [];
     axios.defaults.adapter = sendAxiosRequest;

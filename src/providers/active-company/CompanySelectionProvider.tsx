@@ -27,18 +27,19 @@ export function CompanySelectionProvider(props: CompanySelectionProviderProps): 
     );
   }, [storageKey, initialCompanyId]);
 
+  useEffect(() => {
+    if (selectedId) void AsyncStorage.setItem(storageKey, selectedId);
+  }, [storageKey, selectedId]);
+
   useCompanyErasure(companies, selectedId);
 
   const selectCompany = useCallback(
     (companyId: string) => {
       setSelectedId(companyId);
       // The server's copy only preselects the company at the next sign-in, so it may fail.
-      void Promise.allSettled([
-        AsyncStorage.setItem(storageKey, companyId),
-        api.put('/me/active-company', { companyId }),
-      ]);
+      api.put('/me/active-company', { companyId }).catch(() => undefined);
     },
-    [api, storageKey],
+    [api],
   );
 
   const selection = useMemo(() => {

@@ -28,8 +28,8 @@ export function createQueryClient(): QueryClient {
         // A query that is garbage-collected would also leave the persisted cache.
         gcTime: Infinity,
         retry: shouldRetryQuery,
-        refetchOnReconnect: 'always',
-        refetchOnWindowFocus: 'always',
+        // UserQueryProvider invalidates every query instead, the unmounted ones included.
+        refetchOnWindowFocus: false,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -11,8 +11,8 @@ import { CodeField } from '../../../shared/ui/CodeField';
 import { Spinner } from '../../../shared/ui/Spinner';
 import { Text } from '../../../shared/ui/Text';
 import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
+import { useCountdown } from '../../../shared/ui/useCountdown';
 import type { CodeDelivery } from '../api/authRequests';
-import { useCountdown } from '../hooks/useCountdown';
 
 interface CodeFormProps {
   resendAfterSeconds: number;
