@@ -6,6 +6,9 @@ export const members = {
   joined: 'Joined {{date}}',
   sentOn: 'sent {{date}}',
   manage: 'Manage {{email}}',
+  manageInvite: 'Manage the invite for {{email}}',
+  resend: 'Send again',
+  resendDescription: 'With a new code, valid for 7 days',
   noInvitesTitle: 'No invites yet',
   noInvitesText: 'Invite a colleague or your accountant.',
   role: 'Role',
@@ -27,7 +30,7 @@ export const members = {
     sent: 'Invite sent to {{email}}',
   },
   revoke: {
-    action: 'Revoke the invite for {{email}}',
+    action: 'Revoke invite',
     title: 'Revoke this invite?',
     message: 'The code sent to {{email}} will stop working.',
     confirm: 'Revoke',

@@ -25,7 +25,7 @@ export const settings = {
     invoiceNotificationsEnabled: { title: 'Nové faktúry', description: 'Hneď, ako faktúra príde' },
     reminderNotificationsEnabled: {
       title: 'Pripomienky splatnosti',
-      description: 'O 8:00 deň vopred a v deň splatnosti',
+      description: 'Splatné dnes či zajtra, o 8:00',
     },
     byCompany: 'Upozornenia podľa firmy',
     byCompanyDescription: 'Z vypnutej firmy vám neprídu žiadne upozornenia. Ostatných členov sa to netýka.',

@@ -36,6 +36,7 @@ function useMembershipMutation<Variables>(
   });
 }
 
+/** A new invite replaces a pending one for the same address. */
 export function useCreateInvite(companyId: string): Mutation<NewInvite> {
   const api = useApi();
   return useMembershipMutation(companyId, (invite: NewInvite) => api.post(`/companies/${companyId}/invites`, invite));

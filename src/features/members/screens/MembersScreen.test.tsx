@@ -55,7 +55,8 @@ it('shows an invite as revoked after the owner revokes it', async () => {
   );
   await openMembers();
 
-  await pressControl('Revoke the invite for marek@lipka.sk');
+  await pressControl('Manage the invite for marek@lipka.sk');
+  await pressControl('Revoke invite');
   await pressControl('Revoke');
 
   expect(screen.getByText('Revoked')).toBeOnTheScreen();

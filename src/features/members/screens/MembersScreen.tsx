@@ -34,7 +34,7 @@ export function MembersScreen(): ReactElement {
         {({ members, invites }) => (
           <>
             <MemberList companyId={companyId} members={members} />
-            <InviteList companyId={companyId} invites={invites} />
+            <InviteList invites={invites} />
           </>
         )}
       </QueryState>

@@ -1,0 +1,106 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, BackHandler, Modal } from 'react-native';
+import '../../locales/i18n';
+import { advanceTime } from '../../testing/phoneEvents';
+import { Button } from './Button';
+import { OverlayProvider } from './OverlayProvider';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { hideToast, showToast } from './toastStore';
+import { useConfirm } from './useConfirm';
+
+function SheetExample({ onClose }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => {
+    setIsOpen(false);
+    onClose();
+  };
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={closeSheet} title="Details">
+        <Text>Content</Text>
+      </Sheet>
+    </>
+  );
+}
+
+function DialogExample({ onAnswer }) {
+  const confirm = useConfirm();
+  const options = { title: 'Remove?', message: 'This is final.', confirmLabel: 'Remove' };
+  return <Button label="Open" onPress={() => confirm(options).then(onAnswer)} />;
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(50);
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('Sheet', () => {
+  it('consumes the Android back button and closes', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    render(<SheetExample onClose={onClose} />, { wrapper: OverlayProvider });
+    await pressButton('Open');
+
+    const isConsumed = await act(async () => addListener.mock.lastCall[1]());
+
+    expect(isConsumed).toBe(true);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens again after it was closed', async () => {
+    render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
+    await pressButton('Open');
+    await pressButton('Close');
+
+    await pressButton('Open');
+
+    expect(screen.getByText('Content')).toBeOnTheScreen();
+  });
+});
+
+describe('useConfirm', () => {
+  it('resolves to false on the Android back button', async () => {
+    const onAnswer = jest.fn();
+    render(<DialogExample onAnswer={onAnswer} />, { wrapper: OverlayProvider });
+    await pressButton('Open');
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+
+    expect(onAnswer.mock.calls).toEqual([[false]]);
+  });
+});
+
+describe('Toast', () => {
+  beforeEach(() => render(<OverlayProvider>{null}</OverlayProvider>));
+
+  it('is announced', () => {
+    act(() => void showToast({ message: 'Saved' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
+  });
+
+  it('stays for 5 s', async () => {
+    act(() => void showToast({ message: 'Saved' }));
+
+    await advanceTime(4_999);
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    await advanceTime(1);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  it('is not hidden through the ID of the toast that it replaced', () => {
+    act(() => {
+      const replacedId = showToast({ message: 'First' });
+      showToast({ message: 'Second' });
+      hideToast(replacedId);
+    });
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+});
