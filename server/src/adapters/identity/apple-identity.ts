@@ -11,7 +11,7 @@ const claimsSchema = identityClaimsSchema.extend({ aud: z.string(), nonce: z.str
 
 const eventSchema = z.object({ type: z.string(), sub: z.string() });
 
-/** Apple documents `events` as an object and sends it as JSON text. */
+/** `events` is one event, as an object or as JSON text. */
 const notificationClaimsSchema = z.object({
   iat: z.number(),
   events: z.preprocess((events) => (typeof events === 'string' ? JSON.parse(events) : events), eventSchema),

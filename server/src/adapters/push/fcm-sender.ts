@@ -16,6 +16,7 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
 const errorBodySchema = z.object({
   error: z.object({
     status: z.string(),
+    message: z.string(),
     details: z.array(z.object({ errorCode: z.string().optional() })).default([]),
   }),
 });
@@ -47,10 +48,16 @@ function serializeMessage({ pushToken, title, body, payload }: PushMessage): str
   return JSON.stringify({ message: { token: pushToken, data, android: { priority: 'HIGH' } } });
 }
 
+/** INVALID_ARGUMENT also reports a faulty message, which must not delete the token. */
+function isInvalidTokenError({ message, details }: z.infer<typeof errorBodySchema>['error']): boolean {
+  return message.includes('registration token') && details.every((detail) => detail.errorCode === 'INVALID_ARGUMENT');
+}
+
 async function classifyFailure(response: Response): Promise<PushResult> {
   const { error } = errorBodySchema.parse(await response.json());
   const reason = error.details.find(({ errorCode }) => errorCode)?.errorCode ?? error.status;
-  if (reason === 'UNREGISTERED') return { status: 'unregistered', reason };
+  if (reason === 'UNREGISTERED' || (reason === 'INVALID_ARGUMENT' && isInvalidTokenError(error)))
+    return { status: 'unregistered', reason };
   // Both keep the device: a faulty message or a wrong FCM_PROJECT_ID gives the same answers for every token.
   if (reason === 'INVALID_ARGUMENT' || reason === 'SENDER_ID_MISMATCH') return { status: 'rejected', reason };
 

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
@@ -24,12 +23,11 @@ export function createHttp2Client(origin: string, timeoutMs: number): Http2Clien
       const signal = AbortSignal.timeout(timeoutMs);
       try {
         const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
-        stream.end(body);
-        const [[responseHeaders], responseBody] = await Promise.all([
-          once(stream, 'response', { signal }),
-          text(stream),
-        ]);
-        return { status: responseHeaders[':status'], body: responseBody };
+        let status: number | undefined;
+        stream.once('response', (responseHeaders) => (status = responseHeaders[':status']));
+        const responseBody = await text(stream.end(body));
+        if (status === undefined) throw new Error(`${origin} closed the stream without a response`);
+        return { status, body: responseBody };
       } catch (error) {
         // A connection that a network device has dropped stays silent. Closing lets its other streams finish.
         session.close();

@@ -5,7 +5,7 @@ import { startSession, type TokenPair } from '../users/session-tokens.js';
 import { consumeNonce, requireValidNonce } from './nonces.js';
 import { resolveIdentity, type IdentitySignIn } from './resolve-identity.js';
 
-/** Apple's documentation has both spellings of the deletion event. */
+/** The deletion event is known under both spellings. */
 const REVOCATION_EVENT_TYPES = ['consent-revoked', 'account-delete', 'account-deleted'];
 
 interface AppleSignIn extends IdentitySignIn {

@@ -9,7 +9,7 @@ import { appleTokens, userIdentities } from './tables.js';
 
 const revokeAppleTokenJob = defineJob('revoke_apple_token', z.object({ appleTokenId: z.uuid() }));
 
-function getEncryptionContext(appleTokenId: string): string {
+export function getEncryptionContext(appleTokenId: string): string {
   return `apple_tokens.encrypted_refresh_token:${appleTokenId}`;
 }
 
