@@ -1,7 +1,7 @@
 export const invoices = {
   inbox: {
     title: 'Faktúry',
-    searchPlaceholder: 'Dodávateľ, číslo alebo suma',
+    searchPlaceholder: 'Hľadať vo faktúrach',
     export: 'Export pre účtovníka',
     filters: { all: 'Všetky', unpaid: 'Na úhradu', overdue: 'Po splatnosti', paid: 'Uhradené' },
     lowBalance: 'Nízky zostatok v peňaženke: {{balance}}',

@@ -20,7 +20,7 @@ function Total({ label, count, amounts, color }: TotalProps): ReactElement {
   );
 
   return (
-    <View accessible className="grow basis-auto" style={{ minWidth: '40%' }}>
+    <View accessible className="min-w-[50%] grow border-l border-border pl-4 pr-1">
       <Text variant="overline" color="caption">{`${label} · ${count}`}</Text>
       <Text variant="total" color={color}>
         {formatMoney(mainAmount.amountCents, mainAmount.currency)}
@@ -49,21 +49,24 @@ export function InboxTotals({ companyId }: { companyId: string }): ReactElement 
 
   if (!summary) return null;
 
+  // The offset clips the divider of whichever total starts a line, so long amounts can stack.
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-      <Total
-        label={t('inbox.filters.unpaid')}
-        count={summary.unpaidCount}
-        amounts={summary.totals.map(({ currency, unpaidCents }) => ({ currency, amountCents: unpaidCents }))}
-        color="foreground"
-      />
-      <View className="w-px bg-border" />
-      <Total
-        label={t('inbox.filters.overdue')}
-        count={summary.overdueCount}
-        amounts={summary.totals.map(({ currency, overdueCents }) => ({ currency, amountCents: overdueCents }))}
-        color={summary.overdueCount > 0 ? 'on-danger' : 'foreground'}
-      />
+    <View className="overflow-hidden">
+      <View className="-ml-[17px] flex-row flex-wrap gap-y-2">
+        <Total
+          label={t('inbox.filters.unpaid')}
+          count={summary.unpaidCount}
+          amounts={summary.totals.map(({ currency, unpaidCents }) => ({ currency, amountCents: unpaidCents }))}
+          color="foreground"
+        />
+
+        <Total
+          label={t('inbox.filters.overdue')}
+          count={summary.overdueCount}
+          amounts={summary.totals.map(({ currency, overdueCents }) => ({ currency, amountCents: overdueCents }))}
+          color={summary.overdueCount > 0 ? 'on-danger' : 'foreground'}
+        />
+      </View>
     </View>
   );
 }
