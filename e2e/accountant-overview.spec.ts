@@ -4,8 +4,8 @@ import { addMember, createCompany, openAppAs, sendInvoice } from './support/fact
 
 test('the picker shows the counts of each company and finds one among eight', async ({ page }) => {
   const client = await createCompany({ name: 'Pražiareň Zrnko s.r.o.', balanceCents: 20 });
-  await sendInvoice(client, { dueInDays: 10 });
-  await sendInvoice(client, { dueInDays: -3 });
+  await sendInvoice(client, { dueDate: '2099-01-31' });
+  await sendInvoice(client, { dueDate: '2026-01-31' });
   await sendInvoice(client);
   const accountant = await addMember(client, 'processor');
   for (let number = 2; number <= 8; number++) await createPendingCompany(accountant, { name: `Firma ${number}` });

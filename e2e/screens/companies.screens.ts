@@ -92,7 +92,7 @@ test('registration of an active DIČ', async ({ page, t, capture }) => {
 test('picker sheet', async ({ page, t, capture }) => {
   const company = await createCompany({ balanceCents: 20 });
   const { owner } = company;
-  for (const dueInDays of [10, -3, 5]) await sendInvoice(company, { dueInDays });
+  for (const dueDate of ['2099-01-31', '2026-01-31', '2099-02-28']) await sendInvoice(company, { dueDate });
   await addMember(await createCompany({ name: 'Stolárstvo Buk s.r.o.' }), 'processor', owner);
   await createPendingCompany(owner);
   const inviter = await createCompany({ name: 'Ateliér Vŕba s.r.o.' });

@@ -111,6 +111,8 @@ export const companies = {
       reviewTitle: 'Ask us to verify you?',
       reviewMessage: 'Our support will check that you represent the company. This takes longer than a code.',
       reviewConfirm: 'Ask for review',
+      useCode: 'Confirm with a code instead',
+      noAddress: 'The tax portal has no email address for this company, so our support has to verify you.',
       inReview:
         'Our support will verify you. Write to us with a document that shows you represent the company, such as a register extract or a power of attorney.',
     },

@@ -121,9 +121,11 @@ export const companies = {
       resend: 'Poslať nový kód',
       resendIn: 'Nový kód o {{remainingTime}}',
       noAccess: 'K tejto adrese nemám prístup',
-      reviewTitle: 'Požiadať o overenie?',
+      reviewTitle: 'Má vás overiť podpora?',
       reviewMessage: 'Naša podpora preverí, že firmu zastupujete. Trvá to dlhšie ako overenie kódom.',
-      reviewConfirm: 'Požiadať',
+      reviewConfirm: 'Požiadať o overenie',
+      useCode: 'Radšej potvrdiť kódom',
+      noAddress: 'Firma nemá na portáli finančnej správy uvedený e-mail, preto vás musí overiť naša podpora.',
       inReview:
         'Overí vás naša podpora. Pošlite nám doklad o tom, že firmu zastupujete, napríklad výpis z registra alebo splnomocnenie.',
     },

@@ -6,13 +6,6 @@ import { getCompaniesQuery, getResourceQuery } from '../../../shared/api/sharedQ
 
 const REGISTRATION_POLL_INTERVAL_MS = 3_000;
 
-export interface InvoiceCounts {
-  companyId: string;
-  unpaidCount: number;
-  overdueCount: number;
-  unchargedCount: number;
-}
-
 /** Nothing notifies the app of an invite, so the list is fetched whenever the picker opens. */
 export function useReceivedInvites(): UseQueryResult<{ items: Schemas['ReceivedInvite'][] }> {
   const query = getResourceQuery<{ items: Schemas['ReceivedInvite'][] }>(
@@ -23,8 +16,8 @@ export function useReceivedInvites(): UseQueryResult<{ items: Schemas['ReceivedI
   return useQuery({ ...query, refetchOnMount: 'always' });
 }
 
-export function useInvoiceCounts(): UseQueryResult<{ items: InvoiceCounts[] }> {
-  const query = getResourceQuery<{ items: InvoiceCounts[] }>(
+export function useInvoiceCounts(): UseQueryResult<{ items: Schemas['InvoiceCounts'][] }> {
+  const query = getResourceQuery<{ items: Schemas['InvoiceCounts'][] }>(
     useApi(),
     queryKeys.getInvoiceCountsKey(),
     '/invoice-counts',

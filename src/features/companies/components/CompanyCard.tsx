@@ -10,13 +10,12 @@ import { RolePill } from '../../../shared/ui/RolePill';
 import { StatusPill } from '../../../shared/ui/StatusPill';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
-import type { InvoiceCounts } from '../api/companyQueries';
 import { STATUS_TONES } from '../statusTones';
 import { CompanyCounts } from './CompanyCounts';
 
 interface CompanyCardProps {
   company: Schemas['Company'];
-  counts: InvoiceCounts | undefined;
+  counts: Schemas['InvoiceCounts'] | undefined;
   isSelected: boolean;
   onPress: () => void;
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Schemas } from '../../../shared/api/schemas';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
-import type { InvoiceCounts } from '../api/companyQueries';
 
 const COUNT_STYLES = [
   { field: 'unpaidCount', icon: 'document-text-outline', color: 'secondary' },
@@ -12,7 +12,7 @@ const COUNT_STYLES = [
 ] as const;
 
 /** The invoices of one company that need attention; zero counts are omitted. */
-export function CompanyCounts({ counts }: { counts: InvoiceCounts }): ReactElement | null {
+export function CompanyCounts({ counts }: { counts: Schemas['InvoiceCounts'] }): ReactElement | null {
   const { t } = useTranslation('companies');
   const visibleCounts = COUNT_STYLES.filter(({ field }) => counts[field] > 0);
   if (visibleCounts.length === 0) return null;

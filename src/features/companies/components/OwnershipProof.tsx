@@ -12,7 +12,12 @@ import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useCountdown } from '../../../shared/ui/useCountdown';
 import { useRequestReview, useSendRegistrationCode, useVerifyRegistrationCode } from '../api/companyMutations';
 
-export function OwnershipProof({ company }: { company: Schemas['Company'] }): ReactElement {
+interface OwnershipProofProps {
+  company: Schemas['Company'];
+  onReviewRequested?: () => void;
+}
+
+export function OwnershipProof({ company, onReviewRequested }: OwnershipProofProps): ReactElement {
   const { t } = useTranslation('companies');
   const confirm = useConfirm();
   const sending = useSendRegistrationCode(company.id);
@@ -40,7 +45,7 @@ export function OwnershipProof({ company }: { company: Schemas['Company'] }): Re
       message: t('registration.proof.reviewMessage'),
       confirmLabel: t('registration.proof.reviewConfirm'),
     });
-    if (isConfirmed) review.mutate(undefined, { onError: showErrorToast });
+    if (isConfirmed) review.mutate(undefined, { onSuccess: onReviewRequested, onError: showErrorToast });
   }
 
   const resendLabel =

@@ -4,10 +4,10 @@ import type { Schemas } from '../../../shared/api/schemas';
 import { formatMoney } from '../../../shared/format/money';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
+import { ManualReview } from './ManualReview';
 import { OwnershipProof } from './OwnershipProof';
 import { ProviderSelection } from './ProviderSelection';
 import { RegistrationStep } from './RegistrationStep';
-import { SupportRequest } from './SupportRequest';
 
 interface RegistrationStepsProps {
   company: Schemas['Company'];
@@ -36,7 +36,7 @@ export function RegistrationSteps({ company, onTopUp }: RegistrationStepsProps):
         state={isOwnershipProven ? 'done' : isProviderSelected ? 'current' : 'upcoming'}
       >
         {step === 'verify_email' && permissions.canManage && <OwnershipProof company={company} />}
-        {step === 'manual_review' && <SupportRequest text={t('registration.proof.inReview')} dic={company.dic} />}
+        {step === 'manual_review' && permissions.canManage && <ManualReview company={company} />}
       </RegistrationStep>
       <RegistrationStep
         stepNumber={3}

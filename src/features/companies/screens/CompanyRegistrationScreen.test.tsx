@@ -44,7 +44,7 @@ it('shows the refusal of a pasted code under the field', async () => {
 });
 
 it('gives the support address to an owner who cannot access the official address', async () => {
-  const reviewedCompany = createPendingCompany({ registrationStep: 'manual_review' });
+  const reviewedCompany = createPendingCompany({ ...AWAITING_CODE, registrationStep: 'manual_review' });
   fakeApi.setRoute('POST /companies/:companyId/registration/review', reviewedCompany);
   await openRegistration(AWAITING_CODE);
 
@@ -52,6 +52,16 @@ it('gives the support address to an owner who cannot access the official address
   await pressControl('Ask for review');
 
   expect(screen.getByRole('button', { name: 'Write to podpora@prijato.test' })).toBeOnTheScreen();
+});
+
+it('alerts support for a company without an official address', async () => {
+  const route = 'POST /companies/:companyId/registration/review';
+  fakeApi.setRoute(route, createPendingCompany({ registrationStep: 'manual_review' }));
+  await openRegistration({ registrationStep: 'manual_review' });
+
+  await pressControl('Ask for review');
+
+  expect(fakeApi.getRequests(route)).toHaveLength(1);
 });
 
 it('gives a next step for a DIČ that is already active', async () => {

@@ -22,7 +22,7 @@ export function useSetNotificationSetting(setting: NotificationSetting): Mutatio
         queryKeys.getUserKey(),
         (user) => user && { ...user, [setting]: isEnabled },
       ),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 
@@ -33,7 +33,7 @@ export function useSetCompanyNotifications(companyId: string): Mutation<boolean>
     mutationFn: (enabled: boolean) => api.put<Schemas['Company']>(`/companies/${companyId}/notifications`, { enabled }),
     scope: { id: companyId },
     onSuccess: ({ data }) => storeCompany(queryClient, data),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 
