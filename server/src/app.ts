@@ -1,3 +1,4 @@
+import { registerBacklogMetrics } from './backlog-metrics.js';
 import type { Dependencies } from './dependencies.js';
 import type { App } from './infrastructure/http/app.js';
 import { requireAuthentication } from './infrastructure/http/authentication.js';
@@ -30,6 +31,7 @@ function registerApiRoutes(app: App, dependencies: Dependencies): void {
 export async function createApp(dependencies: Dependencies): Promise<App> {
   const { config, logger, metrics, db } = dependencies;
   const app = await createHttpServer(config, logger, metrics);
+  registerBacklogMetrics(metrics.registry, db);
   registerMonitoringRoutes(app, db, metrics, config.METRICS_TOKEN);
   if (config.PROCESS_ROLE !== 'jobs') registerApiRoutes(app, dependencies);
   return app;

@@ -1,6 +1,6 @@
 import { createAccessPoint } from './adapters/access-point/create-access-point.js';
 import { createWorkerDocumentProcessor } from './adapters/document-processor/worker-document-processor.js';
-import { createDirectoryStore } from './adapters/file-store/directory-store.js';
+import { createObjectStore } from './adapters/file-store/create-object-store.js';
 import { createFileStore } from './adapters/file-store/file-store.js';
 import { createAppleIdentityProvider } from './adapters/identity/apple-identity.js';
 import { createGoogleIdentityProvider } from './adapters/identity/google-identity.js';
@@ -33,7 +33,7 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
     metrics: createMetrics(),
     accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
     accessPoint: overrides.accessPoint ?? createAccessPoint(config, db, clock, logger),
-    fileStore: overrides.fileStore ?? createFileStore(createDirectoryStore(config.FILE_STORE_DIRECTORY), cipher),
+    fileStore: overrides.fileStore ?? createFileStore(createObjectStore(config), cipher),
     mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     pushSender: overrides.pushSender ?? createPlatformPushSender(config, clock),
     appleIdentityProvider: createAppleIdentityProvider(config, clock),

@@ -28,8 +28,10 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
  * Starts the whole server on a throwaway database, for one test file: `const server = await startTestServer()`.
  * Before each test, the clock, the recorded messages, the rate limits and the waiting jobs are reset; other rows stay.
  */
-export async function startTestServer(options: { environment?: Environment; overrides?: Partial<Dependencies> } = {}) {
-  const databaseUrl = await createThrowawayDatabase(inject('templateDatabaseName'));
+export async function startTestServer(
+  options: { environment?: Environment; overrides?: Partial<Dependencies>; databaseUrl?: string } = {},
+) {
+  const databaseUrl = options.databaseUrl ?? (await createThrowawayDatabase(inject('templateDatabaseName')));
   const fileDirectory = await mkdtemp(join(tmpdir(), 'prijato-files-'));
   const clock = createTestClock();
   const accessPoint = await startMockAccessPoint({

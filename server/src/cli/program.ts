@@ -3,7 +3,9 @@ import { registerBankCommands } from './bank-commands.js';
 import type { CommandContext } from './command-context.js';
 import { registerCompanyCommands } from './company-commands.js';
 import { registerDocumentCommands } from './document-commands.js';
+import { registerEncryptionCommands } from './encryption-commands.js';
 import { registerInspectInvoiceCommand } from './inspect-invoice.js';
+import { registerJobCommands } from './job-commands.js';
 import { registerMigrateCommand } from './migrate.js';
 import { registerWalletCommands } from './wallet-commands.js';
 
@@ -12,6 +14,8 @@ const COMMAND_REGISTRATIONS: ((program: Command, context: CommandContext) => voi
   registerMigrateCommand,
   registerBankCommands,
   registerWalletCommands,
+  registerEncryptionCommands,
+  registerJobCommands,
   registerCompanyCommands,
   registerDocumentCommands,
 ];

@@ -18,7 +18,7 @@ export interface Cipher {
   decrypt(encrypted: Buffer, context: string): Promise<Buffer>;
 }
 
-export function getKeyId(encrypted: Buffer): string {
+function getKeyId(encrypted: Buffer): string {
   if (encrypted[0] !== FORMAT_VERSION) {
     throw new Error(`encryption format version must be ${FORMAT_VERSION}, received ${encrypted[0]}`);
   }
@@ -62,4 +62,10 @@ export async function encryptText(cipher: Cipher, text: string, context: string)
 
 export async function decryptText(cipher: Cipher, encryptedText: string, context: string): Promise<string> {
   return (await cipher.decrypt(Buffer.from(encryptedText, 'base64'), context)).toString();
+}
+
+/** Returns `encrypted` under the active key, or null if it already has that key. */
+export async function reencrypt(cipher: Cipher, encrypted: Buffer, context: string): Promise<Buffer | null> {
+  if (getKeyId(encrypted) === cipher.activeKeyId) return null;
+  return cipher.encrypt(await cipher.decrypt(encrypted, context), context);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Cipher } from '../../infrastructure/cipher.js';
+import { reencrypt, type Cipher } from '../../infrastructure/cipher.js';
 import type { ObjectStore } from './object-store.js';
 
 /** Encrypts files at rest, each bound to its storage key. */
@@ -8,6 +8,8 @@ export interface FileStore {
   create(content: Uint8Array): Promise<string>;
   read(storageKey: string): Promise<Buffer>;
   delete(storageKey: string): Promise<void>;
+  /** Rewrites the file with the active key, unless it already has that key. */
+  reencrypt(storageKey: string): Promise<void>;
 }
 
 export function createFileStore(objectStore: ObjectStore, cipher: Cipher): FileStore {
@@ -19,5 +21,9 @@ export function createFileStore(objectStore: ObjectStore, cipher: Cipher): FileS
     },
     read: async (storageKey) => cipher.decrypt(await objectStore.get(storageKey), storageKey),
     delete: (storageKey) => objectStore.delete(storageKey),
+    async reencrypt(storageKey) {
+      const encrypted = await reencrypt(cipher, await objectStore.get(storageKey), storageKey);
+      if (encrypted) await objectStore.put(storageKey, encrypted);
+    },
   };
 }

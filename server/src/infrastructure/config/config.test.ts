@@ -16,6 +16,7 @@ it.each([
   ['DATABASE_URL', 'postgres://db.example/prijato', 'must have "?sslmode=verify-full"'],
   ['DATABASE_URL', 'postgres://db.example/prijato?sslmode=disable', 'must have "?sslmode=verify-full"'],
   ['DATABASE_URL', 'postgres://localhost/prijato?host=db.example', 'must have "?sslmode=verify-full"'],
+  ['FILE_STORE_DIRECTORY', undefined, 'set either this or S3_URL'],
   ['PUBLIC_URL', 'http://api.example', 'must use https'],
   ['BANK_IBAN', 'SK00 9999 0000 0027 1000 0004', 'must be a valid IBAN'],
 ])('refuses %s=%s and names the setting', (name, value, problem) => {

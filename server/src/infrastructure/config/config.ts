@@ -2,29 +2,32 @@ import { z } from 'zod';
 import { accessPointSettings } from './access-point-settings.js';
 import { accountSettings } from './account-settings.js';
 import { bankSettings } from './bank-settings.js';
+import { checkFileStoreSettings, fileStoreSettings } from './file-store-settings.js';
 import { databaseUrlSchema, encryptionKeysSchema, secretSchema, serviceUrlSchema } from './setting-schemas.js';
 
-const configSchema = z.object({
-  PROCESS_ROLE: z.enum(['all', 'api', 'jobs']).default('all'),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  PUBLIC_URL: serviceUrlSchema,
-  TRUSTED_PROXIES: z.string().optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  DATABASE_URL: databaseUrlSchema,
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  JOB_CONCURRENCY: z.coerce.number().int().min(1).default(16),
-  SESSION_SECRET: secretSchema,
-  METRICS_TOKEN: secretSchema,
-  ENCRYPTION_KEYS: encryptionKeysSchema,
-  FILE_STORE_DIRECTORY: z.string(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
-  DEFAULT_FEE_CENTS: z.coerce.number().int().min(0).default(10),
-  SUPPORT_EMAIL: z.email(),
-  ...accountSettings,
-  ...accessPointSettings,
-  ...bankSettings,
-});
+const configSchema = z
+  .object({
+    PROCESS_ROLE: z.enum(['all', 'api', 'jobs']).default('all'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PUBLIC_URL: serviceUrlSchema,
+    TRUSTED_PROXIES: z.string().optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DATABASE_URL: databaseUrlSchema,
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+    JOB_CONCURRENCY: z.coerce.number().int().min(1).default(16),
+    SESSION_SECRET: secretSchema,
+    METRICS_TOKEN: secretSchema,
+    ENCRYPTION_KEYS: encryptionKeysSchema,
+    REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+    DEFAULT_FEE_CENTS: z.coerce.number().int().min(0).default(10),
+    SUPPORT_EMAIL: z.email(),
+    ...accountSettings,
+    ...accessPointSettings,
+    ...bankSettings,
+    ...fileStoreSettings,
+  })
+  .superRefine(checkFileStoreSettings);
 
 export type Config = z.infer<typeof configSchema>;
 

@@ -47,6 +47,14 @@ function recordRequests(app: App, metrics: Metrics): void {
   });
 }
 
+/** Many HTTP clients send the JSON content type on every request, also on one without a body. */
+function acceptEmptyJsonBodies(app: App): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
 /** Returns a server without routes. */
 export async function createHttpServer(config: Config, logger: FastifyBaseLogger, metrics: Metrics): Promise<App> {
   const app = Fastify({
@@ -71,7 +79,8 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
     reply.header('x-request-id', request.id).header('cache-control', 'no-store');
     done();
   });
-  app.addHook('preHandler', rejectUnstorableText);
+  acceptEmptyJsonBodies(app);
+  app.addHook('preValidation', rejectUnstorableText);
   recordRequests(app, metrics);
   await app.register(helmet);
   await describeApi(app);
