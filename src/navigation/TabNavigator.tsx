@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { InboxScreen } from '../features/invoices/screens/InboxScreen';
 import { MembersScreen } from '../features/members/screens/MembersScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { WalletScreen } from '../features/wallet/screens/WalletScreen';
 import { useActiveCompany } from '../providers/active-company/useActiveCompany';
 import type { TabParamList } from '../shared/navigation/routes';
 import { TabBar } from './TabBar';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Wallet" component={WalletScreen} />
       {company.permissions.canManage && <Tab.Screen name="Members" component={MembersScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -3,6 +3,7 @@ import { CloseCompanyScreen } from '../features/companies/screens/CloseCompanySc
 import { CompanyPickerScreen } from '../features/companies/screens/CompanyPickerScreen';
 import { CompanyRegistrationScreen } from '../features/companies/screens/CompanyRegistrationScreen';
 import { CompanySetupScreen } from '../features/companies/screens/CompanySetupScreen';
+import { ExportScreen } from '../features/export/screens/ExportScreen';
 import { AccountSettingsScreen } from '../features/settings/screens/AccountSettingsScreen';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
 import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
@@ -15,6 +16,7 @@ export const accountScreens = (
     <RootStack.Screen name="CompanySetup" component={CompanySetupScreen} />
     <RootStack.Screen name="CompanyRegistration" component={CompanyRegistrationScreen} />
     <RootStack.Screen name="CloseCompany" component={CloseCompanyScreen} />
+    <RootStack.Screen name="Export" component={ExportScreen} />
     <RootStack.Screen name="AccountSettings" component={AccountSettingsScreen} />
     <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />

@@ -34,6 +34,11 @@ export const common = {
     message: '{{email}} will be able to manage all members, including you, and to close the company.',
     confirm: 'Make owner',
   },
+  list: {
+    refreshFailed: 'The list could not be refreshed.',
+    nextPageFailed: 'Older items could not be loaded.',
+    showOlder: 'Show older',
+  },
   states: {
     errorTitle: 'This could not be loaded',
     slowTitle: 'This is taking longer than usual',

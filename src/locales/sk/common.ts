@@ -36,6 +36,11 @@ export const common = {
     message: '{{email}} bude môcť spravovať všetkých členov vrátane vás a uzavrieť firmu.',
     confirm: 'Potvrdiť',
   },
+  list: {
+    refreshFailed: 'Zoznam sa nepodarilo obnoviť.',
+    nextPageFailed: 'Staršie položky sa nepodarilo načítať.',
+    showOlder: 'Zobraziť staršie',
+  },
   states: {
     errorTitle: 'Údaje sa nepodarilo načítať',
     slowTitle: 'Trvá to dlhšie ako zvyčajne',

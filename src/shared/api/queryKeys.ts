@@ -32,4 +32,7 @@ export const queryKeys = {
   getTransactionsKey: (companyId: string) => [...getWalletKey(companyId), 'transactions'] as const,
   getTopUpsKey: (companyId: string) => [...getWalletKey(companyId), 'topUps'] as const,
   getTopUpKey: (companyId: string, topUpId: string) => [...getWalletKey(companyId), 'topUp', topUpId] as const,
+
+  getExportSummaryKey: (companyId: string, queryString: string) =>
+    [...getCompanyKey(companyId), 'exportSummary', queryString] as const,
 };

@@ -27,6 +27,11 @@ export function formatDecimalAmount(amountCents: number): string {
   return `${amountCents < 0 ? '-' : ''}${units}.${fraction}`;
 }
 
+/** Formats 124050 as "1240,50", for an input field of this app or of a bank app. */
+export function formatInputAmount(amountCents: number): string {
+  return formatDecimalAmount(amountCents).replace('.', ',');
+}
+
 /** Parses a typed non-negative amount. Returns null for other text, including the ambiguous "1.000". */
 export function parseAmountCents(text: string): number | null {
   const match = TYPED_AMOUNT.exec(text.trim());

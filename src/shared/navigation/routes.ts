@@ -30,6 +30,7 @@ export type RootStackParamList = {
 
   TopUpAmount: undefined;
   TopUpPayment: { topUpId: string };
+  TopUpHistory: undefined;
   PaymentClaim: { topUpId: string };
 
   Export: { companyId: string; isEverything?: boolean };

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../../providers/services/useServices';
+import type { LocalFile } from '../../../services/fileService';
+import type { Schemas } from '../../../shared/api/schemas';
+import { getErrorMessage } from '../../../shared/format/errorMessage';
+import { Banner } from '../../../shared/ui/Banner';
+import { Button } from '../../../shared/ui/Button';
+import { Text } from '../../../shared/ui/Text';
+import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
+import { useAnnouncement } from '../../../shared/ui/useAnnouncement';
+import { useArchiveExport } from '../hooks/useArchiveExport';
+
+interface ExportActionsProps {
+  companyId: string;
+  queryString: string;
+  summary: Schemas['ExportSummary'] | undefined;
+}
+
+function ExportProgress({ percent, onCancel }: { percent: number; onCancel: () => void }): ReactElement {
+  const { t } = useTranslation(['export', 'common']);
+  useAnnouncement(t('progress.title'));
+
+  return (
+    <View className="min-h-14 flex-row items-center gap-4">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('progress.title')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="flex-1 gap-2"
+      >
+        <View className="flex-row justify-between gap-2">
+          <Text variant="label" className="shrink">
+            {t('progress.title')}
+          </Text>
+          <Text variant="label" color="secondary" isTabular>
+            {t('progress.percent', { percent })}
+          </Text>
+        </View>
+        <View className="h-2 overflow-hidden rounded-full bg-skeleton">
+          <View className="h-2 min-w-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
+        </View>
+      </View>
+      <Button variant="outline" label={t('common:actions.cancel')} onPress={onCancel} />
+    </View>
+  );
+}
+
+export function ExportActions({ companyId, queryString, summary }: ExportActionsProps): ReactElement {
+  const { t } = useTranslation('export');
+  const { files } = useServices();
+  const { progressPercent, archive, error, start, cancel, shareFile } = useArchiveExport(companyId, queryString);
+  const errorMessage = error ? `${t('failed')} ${getErrorMessage(error)}` : undefined;
+  useAnnouncement(errorMessage);
+
+  async function saveFile(file: LocalFile): Promise<void> {
+    if ((await files.saveFile(file)) === 'saved') showToast({ message: t('saved'), tone: 'success' });
+  }
+
+  if (progressPercent !== null) return <ExportProgress percent={progressPercent} onCancel={cancel} />;
+
+  // An archive that predates a new invoice is not offered again.
+  if (archive && archive.summary.invoiceCount === summary?.invoiceCount) {
+    return (
+      <View className="flex-row gap-3">
+        <Button
+          size="large"
+          variant="outline"
+          label={t('save')}
+          onPress={() => void saveFile(archive.file).catch(showErrorToast)}
+        />
+        <Button
+          size="large"
+          icon="share-outline"
+          label={t('shareAgain')}
+          onPress={() => shareFile(archive.file)}
+          className="flex-1"
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {errorMessage !== undefined && <Banner tone="danger" icon="alert-circle" message={errorMessage} />}
+      <Button
+        size="large"
+        icon="share-outline"
+        label={t('share')}
+        disabled={!summary}
+        onPress={() => summary && start(summary)}
+      />
+    </>
+  );
+}
