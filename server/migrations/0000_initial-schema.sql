@@ -350,7 +350,7 @@ CREATE INDEX "invoices_totals_index" ON "invoices" USING btree ("company_id","cu
 CREATE INDEX "invoices_duplicate_index" ON "invoices" USING btree ("company_id","duplicate_key");--> statement-breakpoint
 CREATE INDEX "invoices_supplier_index" ON "invoices" USING btree ("company_id","sender_peppol_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_paid_supplier_index" ON "invoices" USING btree ("company_id","sender_peppol_id","received_at","id") WHERE "invoices"."fee_charged" and "invoices"."payment_status" = 'paid' and "invoices"."iban" is not null;--> statement-breakpoint
-CREATE INDEX "invoices_paid_account_index" ON "invoices" USING btree ("company_id","sender_peppol_id","iban","received_at","id") WHERE "invoices"."fee_charged" and "invoices"."payment_status" = 'paid';--> statement-breakpoint
+CREATE INDEX "invoices_paid_account_index" ON "invoices" USING btree ("company_id",("sender_peppol_id" || ' ' || "iban"),"received_at","id") WHERE "invoices"."fee_charged" and "invoices"."payment_status" = 'paid';--> statement-breakpoint
 CREATE INDEX "invoices_correction_index" ON "invoices" USING btree ("company_id","sender_peppol_id") WHERE "invoices"."is_correction";--> statement-breakpoint
 CREATE INDEX "invoices_paid_by_index" ON "invoices" USING btree ("paid_by") WHERE "invoices"."paid_by" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_payment_started_by_index" ON "invoices" USING btree ("payment_started_by") WHERE "invoices"."payment_started_by" is not null;--> statement-breakpoint
