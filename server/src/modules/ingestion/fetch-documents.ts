@@ -11,6 +11,7 @@ import { ProcessingFailedError } from './read-document.js';
 import { selectDocuments } from './select-documents.js';
 
 const MAX_BATCH_DURATION_MS = 10_000;
+const MIN_RETRY_DELAY_MS = 1_000;
 
 const getActiveCompanyStatement = cacheStatement((db) =>
   db
@@ -50,8 +51,9 @@ async function fetchBatch(dependencies: Dependencies, receiver: Receiver): Promi
   }
 
   if (hasBacklog || attemptedCount < dueDocuments.length) await enqueueFetch(db, receiver, 'backlog');
-  if (retryTimes.length > 0)
-    await enqueueFetch(db, receiver, 'retry', min(retryTimes).getTime() - clock.now().getTime());
+  if (retryTimes.length === 0) return;
+  const retryDelayMs = min(retryTimes).getTime() - clock.now().getTime();
+  await enqueueFetch(db, receiver, 'retry', Math.max(retryDelayMs, MIN_RETRY_DELAY_MS));
 }
 
 /** Handles one batch and enqueues the next, so that a burst for one company delays no other. */
