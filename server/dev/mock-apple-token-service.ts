@@ -8,13 +8,13 @@ import { ACCOUNT_ENVIRONMENT } from './account-environment.js';
 
 const { APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY, APPLE_SERVICES_ID } = ACCOUNT_ENVIRONMENT;
 
-export interface AppleGrant {
+interface AppleGrant {
   clientId: string;
   subject: string;
   identityToken: string;
 }
 
-export interface MockAppleTokenService {
+interface MockAppleTokenService {
   issueAuthorizationCode(grant: AppleGrant): string;
   /** The subjects whose refresh token was revoked, oldest first. */
   revokedSubjects: string[];

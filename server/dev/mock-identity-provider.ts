@@ -12,7 +12,7 @@ const PROVIDER_CLAIMS = {
   google: { iss: 'https://accounts.google.com', aud: ACCOUNT_ENVIRONMENT.GOOGLE_CLIENT_IDS, email_verified: true },
 };
 
-export interface IdentityTokenRequest {
+interface IdentityTokenRequest {
   provider: 'apple' | 'google';
   email: string;
   nonce?: string;

@@ -2,7 +2,7 @@ import type { PushMessage, PushSender } from '../src/adapters/push/push-sender.j
 
 export type RecordedPush = Omit<PushMessage, 'platform'>;
 
-export interface RecordingPushSender extends PushSender {
+interface RecordingPushSender extends PushSender {
   /** Oldest first. */
   pushes: RecordedPush[];
 }

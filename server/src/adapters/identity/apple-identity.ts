@@ -17,7 +17,7 @@ const notificationClaimsSchema = z.object({
   events: z.preprocess((events) => (typeof events === 'string' ? JSON.parse(events) : events), eventSchema),
 });
 
-export interface AppleNotification {
+interface AppleNotification {
   type: string;
   subject: string;
   issuedAt: Date;

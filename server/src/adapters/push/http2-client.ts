@@ -1,7 +1,7 @@
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
-export interface Http2Client {
+interface Http2Client {
   post(path: string, headers: OutgoingHttpHeaders, body: string): Promise<{ status: number; body: string }>;
 }
 

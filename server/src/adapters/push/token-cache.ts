@@ -5,7 +5,7 @@ export interface IssuedToken {
   lifetimeMs: number;
 }
 
-export interface TokenCache {
+interface TokenCache {
   /** Concurrent callers share one call of `issueToken`. */
   getToken(): Promise<string>;
   /** Discards `token` after the platform has refused it, unless a newer one has replaced it. */

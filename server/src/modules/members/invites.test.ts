@@ -211,6 +211,14 @@ describe('the list', () => {
     expect(await listItems(invitee, '/invites')).toEqual([]);
   });
 
+  it('of the invitee omits the invite of a closed company', async () => {
+    const { company, invitee } = await inviteUser();
+
+    await server.request(company.owner, 'DELETE', `/companies/${company.id}`);
+
+    expect(await listItems(invitee, '/invites')).toEqual([]);
+  });
+
   it('of the owner shows an expired invite for 30 days', async () => {
     const { company } = await inviteUser();
 

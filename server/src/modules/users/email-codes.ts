@@ -14,13 +14,22 @@ const MAX_FAILED_ATTEMPT_COUNT = 5;
 const LOCK_DURATION_MINUTES = 15;
 const RESEND_AFTER_SECONDS = 30;
 const HOUR_MS = 3_600_000;
-const ADDRESS_RATE_LIMIT: RateLimit = { name: 'email_codes_per_address', maxHitCount: 8, windowMs: HOUR_MS };
+const KEY_RATE_LIMIT: RateLimit = { name: 'email_codes_per_key', maxHitCount: 8, windowMs: HOUR_MS };
+/** Bounds the attempts that many subjects gain together, and leaves codes when one subject has used all of its own. */
+const ADDRESS_RATE_LIMIT: RateLimit = { name: 'email_codes_per_address', maxHitCount: 12, windowMs: HOUR_MS };
 
-export interface EmailCodeRequest extends EmailCodeKey {
+interface EmailCodeRequest extends EmailCodeKey {
   language: Language;
   clientAddress: string;
   /** A paragraph in `language` before the instruction, such as who asks for which company. */
   introduction?: string;
+}
+
+function listRateLimits({ email, purpose, subject }: EmailCodeKey): [RateLimit, string][] {
+  return [
+    [KEY_RATE_LIMIT, `${purpose}:${email}:${subject}`],
+    [ADDRESS_RATE_LIMIT, `${purpose}:${email}`],
+  ];
 }
 
 async function deliverCode(
@@ -57,7 +66,7 @@ export async function sendEmailCode(
   const maxHitCount = config.EMAIL_CODES_PER_CLIENT_PER_HOUR;
   const clientRateLimit = { name: 'email_codes_per_client', maxHitCount, windowMs: HOUR_MS };
   await consumeRateLimit(db, clock, clientRateLimit, request.clientAddress);
-  await consumeRateLimit(db, clock, ADDRESS_RATE_LIMIT, `${purpose}:${email}`);
+  for (const [limit, counterKey] of listRateLimits(request)) await consumeRateLimit(db, clock, limit, counterKey);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const values = {
@@ -103,5 +112,5 @@ function attemptCode({ db, clock, config }: Dependencies, key: EmailCodeKey, cod
 export async function verifyEmailCode(dependencies: Dependencies, key: EmailCodeKey, code: string): Promise<void> {
   const refusal = await attemptCode(dependencies, key, code);
   if (refusal) throw refusal;
-  await resetRateLimit(dependencies.db, ADDRESS_RATE_LIMIT, `${key.purpose}:${key.email}`);
+  for (const [limit, counterKey] of listRateLimits(key)) await resetRateLimit(dependencies.db, limit, counterKey);
 }

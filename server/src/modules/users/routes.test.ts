@@ -95,6 +95,18 @@ describe('a second address', () => {
     expect(response.json().error.code).toBe('invalid_code');
   });
 
+  it('gets at most 12 codes an hour, of which one user can request 8', async () => {
+    const email = createEmailAddress();
+    const emailCounts = [];
+
+    for (const user of [await createUser(server), await createUser(server)]) {
+      await Promise.all(Array.from({ length: 15 }, () => server.request(user, 'POST', '/me/emails/start', { email })));
+      emailCounts.push(server.emails.length);
+    }
+
+    expect(emailCounts).toEqual([8, 12]);
+  });
+
   it('has a code that does not sign in', async () => {
     const email = createEmailAddress();
     await server.request(await createUser(server), 'POST', '/me/emails/start', { email });

@@ -103,5 +103,4 @@ export const emailCodes = pgTable(
   (table) => [primaryKey({ columns: [table.email, table.purpose, table.subject] })],
 );
 
-export type AuthProvider = (typeof authProviderEnum.enumValues)[number];
 export type EmailCodePurpose = (typeof emailCodePurposeEnum.enumValues)[number];

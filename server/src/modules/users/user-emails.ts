@@ -10,7 +10,7 @@ import { ApiError } from '../../infrastructure/http/api-error.js';
 import type { Clock } from '../../infrastructure/time.js';
 import { userEmails, users } from './tables.js';
 
-export type NewUser = Pick<typeof users.$inferInsert, 'email' | 'authProvider' | 'language'>;
+type NewUser = Pick<typeof users.$inferInsert, 'email' | 'authProvider' | 'language'>;
 
 /** Returns the ID of the user who has `email`. An advisory lock, as no row may exist yet, keeps the answer valid. */
 async function findUserIdForUpdate(tx: Transaction, email: string): Promise<string | undefined> {
