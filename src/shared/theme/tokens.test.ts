@@ -11,7 +11,7 @@ const TEXT_ON_BACKGROUND = [
     (fill) => [`on-${fill}`, fill],
   ),
   ...['caption', 'link', 'success', 'danger'].map((name) => [`inverse-${name}`, 'inverse']),
-  ['foreground', 'muted'],
+  ...['muted', 'tint', 'success', 'warning', 'danger', 'info'].map((fill) => ['foreground', fill]),
   ['secondary', 'muted'],
   ['on-primary', 'offline'],
 ];

@@ -35,7 +35,11 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
             {title}
           </Text>
         ) : null}
-        <Text variant="caption" weight="medium" color={color}>
+        <Text
+          variant={title ? 'compact' : 'caption'}
+          weight={title ? 'regular' : 'medium'}
+          color={title ? 'foreground' : color}
+        >
           {message}
         </Text>
         {title ? actionLabel : null}

@@ -41,6 +41,8 @@ export function Screen(props: ScreenProps): ReactElement {
       </View>
       {isScrollable ? (
         <ScrollView
+          // A hardware keyboard can then scroll a screen that has no controls.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
           refreshControl={

@@ -18,6 +18,7 @@ const VARIANTS = {
   bodyLarge: { weight: 'regular', color: 'foreground', style: { fontSize: 16, lineHeight: 24 } },
   body: { weight: 'regular', color: 'foreground', style: { fontSize: 14, lineHeight: 20 } },
   label: { weight: 'semibold', color: 'foreground', style: { fontSize: 14, lineHeight: 20 } },
+  compact: { weight: 'regular', color: 'foreground', style: { fontSize: 13, lineHeight: 18 } },
   caption: { weight: 'regular', color: 'caption', style: { fontSize: 12, lineHeight: 16 } },
   section: { weight: 'semibold', color: 'secondary', style: { fontSize: 12, lineHeight: 16, ...UPPERCASE } },
   overline: { weight: 'semibold', color: 'caption', style: { fontSize: 11, lineHeight: 16, ...UPPERCASE } },
