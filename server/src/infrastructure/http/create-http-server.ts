@@ -5,7 +5,6 @@ import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -14,6 +13,7 @@ import type { Metrics } from '../metrics.js';
 import { ApiError } from './api-error.js';
 import type { App } from './app.js';
 import { errorResponseSchema, handleError } from './error-handler.js';
+import { compileSerializer } from './serializer.js';
 import { rejectUnstorableText } from './text-guard.js';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -68,7 +68,7 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(({ method }) => {
     throw new ApiError(404, 'not_found', `no route matches the ${method} request`);

@@ -30,7 +30,7 @@ export const listColumns = {
   hasDuplicates,
 };
 
-/** The type of `row` admits only the charged result of withholdUnchargedContent. */
+/** Adds the derived fields to `row`, whose type admits only the charged result of withholdUnchargedContent. */
 export function serializeInvoice(
   row: SelectResultFields<typeof listColumns> & { feeCharged: true },
   today: string,
@@ -39,10 +39,10 @@ export function serializeInvoice(
   const warnings: Invoice['warnings'] = [];
   if (row.isIbanChanged) warnings.push('iban_changed');
   if (row.hasDuplicates) warnings.push('possible_duplicate');
-  return {
-    ...row,
+  // Copying the rows with a spread would cost as much CPU time as querying them.
+  return Object.assign(row, {
     warnings,
     isOverdue: isPaymentTracked && paymentStatus === 'unpaid' && dueDate !== null && dueDate < today,
     isCountedInTotals: isPaymentTracked && row.paymentGroupId === row.id,
-  };
+  });
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -23,6 +23,11 @@ export const validationEnum = pgEnum('validation', ['valid', 'warnings', 'invali
 export const paymentStatusEnum = pgEnum('payment_status', ['unpaid', 'paid']);
 export const paymentDisabledReasonEnum = pgEnum('payment_disabled_reason', PAYMENT_DISABLED_REASONS);
 export const unparseableReasonEnum = pgEnum('unparseable_reason', UNPARSEABLE_REASONS);
+
+/** One indexed value. Given two columns, the planner may use the supplier's index and filter all its rows by IBAN. */
+export function getSupplierAccount(table: { senderPeppolId: Column; iban: Column }): SQL {
+  return sql`(${table.senderPeppolId} || ' ' || ${table.iban})`;
+}
 
 /** The content of a row with feeCharged false must not reach a user: read it through withholding.ts. */
 export const invoices = pgTable(
@@ -117,7 +122,7 @@ export const invoices = pgTable(
         .on(table.companyId, table.senderPeppolId, table.receivedAt, table.id)
         .where(sql`${isPaid} and ${table.iban} is not null`),
       index('invoices_paid_account_index')
-        .on(table.companyId, table.senderPeppolId, table.iban, table.receivedAt, table.id)
+        .on(table.companyId, getSupplierAccount(table), table.receivedAt, table.id)
         .where(isPaid),
       index('invoices_correction_index')
         .on(table.companyId, table.senderPeppolId)

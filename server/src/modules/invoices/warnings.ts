@@ -1,7 +1,7 @@
 import { and, desc, eq, exists, max, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../infrastructure/database/database.js';
-import { invoices } from './tables.js';
+import { getSupplierAccount, invoices } from './tables.js';
 import { isChargedInvoiceOf } from './withholding.js';
 
 // Warnings are computed on each read, because marking one invoice paid changes those of the supplier's later ones.
@@ -10,13 +10,10 @@ const other = alias(invoices, 'other');
 
 const isVisible = isChargedInvoiceOf(other, invoices.companyId);
 
-const isEarlierFromSupplier = and(
-  isVisible,
-  eq(other.senderPeppolId, invoices.senderPeppolId),
-  sql`(${other.receivedAt}, ${other.id}) < (${invoices.receivedAt}, ${invoices.id})`,
-);
-
-const isEarlierPayment = sql`${isEarlierFromSupplier} and ${other.paymentStatus} = 'paid' and ${other.iban} is not null`;
+const isEarlier = sql`${isVisible} and (${other.receivedAt}, ${other.id}) < (${invoices.receivedAt}, ${invoices.id})`;
+const isSameSupplier = eq(other.senderPeppolId, invoices.senderPeppolId);
+const isSameAccount = eq(getSupplierAccount(other), getSupplierAccount(invoices));
+const isEarlierPayment = sql`${isEarlier} and ${other.paymentStatus} = 'paid' and ${other.iban} is not null`;
 
 function existsOther(...conditions: (SQL | undefined)[]): SQL<boolean> {
   const query = new QueryBuilder()
@@ -27,7 +24,7 @@ function existsOther(...conditions: (SQL | undefined)[]): SQL<boolean> {
 }
 
 export const isIbanChanged = sql<boolean>`${invoices.isPaymentTracked.getSQL()} and ${invoices.iban.getSQL()} is not null
-  and not ${existsOther(isEarlierPayment, eq(other.iban, invoices.iban))} and ${existsOther(isEarlierPayment)}`;
+  and not ${existsOther(isEarlierPayment, isSameAccount)} and ${existsOther(isEarlierPayment, isSameSupplier)}`;
 
 export const hasDuplicates = existsOther(
   isVisible,
@@ -35,14 +32,14 @@ export const hasDuplicates = existsOther(
   ne(other.id, invoices.id),
 );
 
-export const isFirstFromSupplier = not(existsOther(isEarlierFromSupplier)).mapWith(Boolean);
+export const isFirstFromSupplier = not(existsOther(isEarlier, isSameSupplier)).mapWith(Boolean);
 
 /** Returns the accounts of the supplier's earlier invoices that are marked paid, most recent first. */
 export async function listPreviousIbans(db: Queryable, invoiceId: string): Promise<string[]> {
   const rows = await db
     .select({ iban: sql<string>`${other.iban}` })
     .from(invoices)
-    .innerJoin(other, isEarlierPayment)
+    .innerJoin(other, and(isEarlierPayment, isSameSupplier))
     .where(eq(invoices.id, invoiceId))
     .groupBy(other.iban)
     .orderBy(desc(max(other.receivedAt)), other.iban);

@@ -20,6 +20,6 @@ export function isChargedInvoiceOf(
 export function withholdUnchargedContent<Row extends PublicFields & { feeCharged: boolean }>(
   row: Row,
 ): (Row & { feeCharged: true }) | UnchargedInvoice {
-  if (row.feeCharged) return { ...row, feeCharged: true };
+  if (row.feeCharged) return row as Row & { feeCharged: true };
   return { id: row.id, companyId: row.companyId, receivedAt: row.receivedAt, feeCharged: false };
 }
