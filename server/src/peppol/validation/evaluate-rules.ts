@@ -1,4 +1,5 @@
 import type { XmlElement } from '../xml/xml-element.js';
+import { memoize } from './memoize.js';
 import { type Flag, isSatisfied, type RuleGroup, type Test, UnevaluableError } from './rule.js';
 import type { UblDocument } from './ubl-document.js';
 
@@ -9,18 +10,21 @@ export interface Finding {
 
 const FLAGS: readonly Flag[] = ['fatal', 'warning'];
 
+const listRules = memoize((group: RuleGroup) =>
+  FLAGS.flatMap((flag) => Object.entries(group[flag] ?? {}).map(([id, test]) => ({ id, flag, test }))),
+);
+
 /** Returns one finding per rule and element that fails it, sorted by rule ID. */
 export function evaluateRules(groups: readonly RuleGroup[], document: UblDocument): Finding[] {
   const findings: Finding[] = [];
   for (const group of groups) {
     const elements = selectContext(group, document);
     if (elements.length === 0) continue;
-    for (const flag of FLAGS) {
-      for (const [id, test] of Object.entries(group[flag] ?? {})) {
-        for (const element of elements) {
-          const outcome = runTest(test, element, document);
-          if (outcome !== 'passed') findings.push({ id, flag: outcome === 'unevaluable' ? 'fatal' : flag });
-        }
+    const rules = listRules(group);
+    for (const element of elements) {
+      for (const { id, flag, test } of rules) {
+        const outcome = runTest(test, element, document);
+        if (outcome !== 'passed') findings.push({ id, flag: outcome === 'unevaluable' ? 'fatal' : flag });
       }
     }
   }

@@ -11,7 +11,8 @@ export function selectRoot(document: UblDocument): XmlElement[] {
 
 /** See `UblDocument.findAll` for the form of `paths`. */
 export function selectPaths(...paths: string[]): Selector {
-  return (document) => paths.flatMap((path) => document.findAll(path));
+  // `concat` is several times faster than `flatMap` on long arrays.
+  return (document) => paths.reduce<readonly XmlElement[]>((all, path) => all.concat(document.findAll(path)), []);
 }
 
 /** Selects `path` below every invoice line and credit note line. */

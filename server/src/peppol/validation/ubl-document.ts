@@ -1,16 +1,15 @@
 import { UBL_NAMESPACES } from '../xml/ubl-namespaces.js';
 import type { XmlElement } from '../xml/xml-element.js';
-import { findAll } from './ubl-query.js';
+import { matchesStep, parseSteps, type Step } from '../xml/xml-path.js';
 
 interface DocumentPath {
-  /** Undefined for a path that starts at the root element. */
-  readonly start: { readonly name: string; readonly namespaceUri: string | undefined } | undefined;
-  /** The steps below the start; '' if there are none. */
-  readonly childPath: string;
+  /** A path is matched from its last step upwards. */
+  readonly reversedSteps: readonly Step[];
   readonly lastName: string;
+  readonly isAnchored: boolean;
 }
 
-const NAMESPACE_URIS: Readonly<Record<string, string>> = UBL_NAMESPACES;
+const NO_ELEMENTS: readonly XmlElement[] = [];
 const parsedPaths = new Map<string, DocumentPath>();
 
 /** An invoice or credit note, indexed in one pass so that no rule has to search the whole tree. */
@@ -24,6 +23,7 @@ export class UblDocument {
   readonly leafElements: XmlElement[] = [];
   /** Keyed by local name, whatever the namespace. */
   private readonly elementsByName = new Map<string, XmlElement[]>();
+  private readonly matchesByPath = new Map<string, readonly XmlElement[]>();
   private readonly attributeCounts = new Map<string, number>();
 
   constructor(root: XmlElement, { usesFirstVatIdentifier }: { usesFirstVatIdentifier: boolean }) {
@@ -36,13 +36,16 @@ export class UblDocument {
   }
 
   /** A `path` with a leading slash starts below the root element. Any other matches at every depth. */
-  findAll(path: string): XmlElement[] {
-    const { start, childPath, lastName } = parsePath(path);
-    if (!this.elementsByName.has(lastName)) return [];
-    if (!start) return findAll(this.root, childPath);
-    const namedElements = this.elementsByName.get(start.name) ?? [];
-    const startElements = namedElements.filter(({ namespaceUri }) => namespaceUri === start.namespaceUri);
-    return childPath ? startElements.flatMap((element) => findAll(element, childPath)) : startElements;
+  findAll(path: string): readonly XmlElement[] {
+    const parsedPath = parsePath(path);
+    const namedElements = this.elementsByName.get(parsedPath.lastName);
+    if (!namedElements) return NO_ELEMENTS;
+    let matches = this.matchesByPath.get(path);
+    if (!matches) {
+      matches = namedElements.filter((element) => this.matchesPath(element, parsedPath));
+      this.matchesByPath.set(path, matches);
+    }
+    return matches;
   }
 
   /** Returns the elements of any namespace whose local name satisfies `predicate`. */
@@ -58,26 +61,35 @@ export class UblDocument {
     return this.attributeCounts.get(name) ?? 0;
   }
 
+  private matchesPath(element: XmlElement, { reversedSteps, isAnchored }: DocumentPath): boolean {
+    let current: XmlElement | undefined = element;
+    for (const step of reversedSteps) {
+      if (!current || !matchesStep(current, step)) return false;
+      current = current.parent;
+    }
+    return !isAnchored || current === this.root;
+  }
+
   private indexElement(element: XmlElement): void {
     const namedElements = this.elementsByName.get(element.name);
     if (namedElements) namedElements.push(element);
     else this.elementsByName.set(element.name, [element]);
-    for (const name of element.attributes.keys()) this.attributeCounts.set(name, this.countAttributes(name) + 1);
+    if (element.attributes.size > 0) this.indexAttributes(element);
     if (element.children.length === 0) this.leafElements.push(element);
     for (const child of element.children) this.indexElement(child);
+  }
+
+  private indexAttributes({ attributes }: XmlElement): void {
+    for (const name of attributes.keys()) this.attributeCounts.set(name, this.countAttributes(name) + 1);
   }
 }
 
 function parsePath(path: string): DocumentPath {
   let parsedPath = parsedPaths.get(path);
   if (!parsedPath) {
-    const [firstStep = '', ...childSteps] = path.split('/');
-    const [prefix = '', name] = firstStep.split(':');
-    parsedPath = {
-      start: name === undefined ? undefined : { name, namespaceUri: NAMESPACE_URIS[prefix] },
-      childPath: childSteps.join('/'),
-      lastName: path.slice(path.lastIndexOf(':') + 1),
-    };
+    const isAnchored = path.startsWith('/');
+    const reversedSteps = parseSteps(isAnchored ? path.slice(1) : path, UBL_NAMESPACES).reverse();
+    parsedPath = { reversedSteps, lastName: reversedSteps[0]?.name ?? '', isAnchored };
     parsedPaths.set(path, parsedPath);
   }
   return parsedPath;

@@ -6,7 +6,7 @@ export interface XmlElement {
   readonly namespaceUri: string;
   /** Keyed by local name, or by `{namespaceUri}name` for an attribute in a namespace. */
   readonly attributes: ReadonlyMap<string, string>;
-  /** The element's own text and CDATA nodes, concatenated and not trimmed. */
+  /** The element's own text and CDATA, not trimmed, but without the indentation of child nodes. */
   readonly text: string;
   readonly children: readonly XmlElement[];
   readonly parent: XmlElement | undefined;

@@ -1,9 +1,8 @@
 import type { XmlElement } from './xml-element.js';
+import { matchesStep, parseSteps, type Step } from './xml-path.js';
 
-interface Step {
-  readonly name: string;
-  readonly namespaceUri: string;
-}
+const MAX_SCANNED_CHILD_COUNT = 64;
+const childIndexes = new WeakMap<XmlElement, Map<string, XmlElement[]>>();
 
 /** A path is a list of child steps, such as `cac:Party/cbc:EndpointID`. A missing `element` matches nothing. */
 export interface XmlQuery {
@@ -18,18 +17,10 @@ export interface XmlQuery {
 export function createXmlQuery(namespaceUris: Readonly<Record<string, string>>): XmlQuery {
   const stepsByPath = new Map<string, Step[]>();
 
-  function parseStep(step: string): Step {
-    const colonIndex = step.indexOf(':');
-    const prefix = step.slice(0, Math.max(colonIndex, 0));
-    const namespaceUri = namespaceUris[prefix];
-    if (namespaceUri === undefined) throw new Error(`namespaceUris has no entry for the prefix of step "${step}"`);
-    return { name: step.slice(colonIndex + 1), namespaceUri };
-  }
-
   function getSteps(path: string): Step[] {
     let steps = stepsByPath.get(path);
     if (!steps) {
-      steps = path.split('/').map(parseStep);
+      steps = parseSteps(path, namespaceUris);
       stepsByPath.set(path, steps);
     }
     return steps;
@@ -48,8 +39,20 @@ export function createXmlQuery(namespaceUris: Readonly<Record<string, string>>):
   return { findAll, findFirst, findText: (element, path) => findFirst(element, path)?.text };
 }
 
-function matchesStep(element: XmlElement, step: Step): boolean {
-  return element.name === step.name && element.namespaceUri === step.namespaceUri;
+/** Indexes the children of a wide element, so that a query on the root does not visit thousands of lines. */
+function getCandidates(element: XmlElement, step: Step): readonly XmlElement[] {
+  if (element.children.length <= MAX_SCANNED_CHILD_COUNT) return element.children;
+  let childrenByName = childIndexes.get(element);
+  if (!childrenByName) {
+    childrenByName = new Map();
+    for (const child of element.children) {
+      const namedChildren = childrenByName.get(child.name);
+      if (namedChildren) namedChildren.push(child);
+      else childrenByName.set(child.name, [child]);
+    }
+    childIndexes.set(element, childrenByName);
+  }
+  return childrenByName.get(step.name) ?? [];
 }
 
 function collectMatches(element: XmlElement, steps: Step[], stepIndex: number, matches: XmlElement[]): void {
@@ -58,7 +61,7 @@ function collectMatches(element: XmlElement, steps: Step[], stepIndex: number, m
     matches.push(element);
     return;
   }
-  for (const child of element.children) {
+  for (const child of getCandidates(element, step)) {
     if (matchesStep(child, step)) collectMatches(child, steps, stepIndex + 1, matches);
   }
 }
@@ -66,7 +69,7 @@ function collectMatches(element: XmlElement, steps: Step[], stepIndex: number, m
 function findFirstMatch(element: XmlElement, steps: Step[], stepIndex: number): XmlElement | undefined {
   const step = steps[stepIndex];
   if (!step) return element;
-  for (const child of element.children) {
+  for (const child of getCandidates(element, step)) {
     const match = matchesStep(child, step) && findFirstMatch(child, steps, stepIndex + 1);
     if (match) return match;
   }

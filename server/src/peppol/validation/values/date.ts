@@ -3,7 +3,7 @@ import { UnevaluableError } from '../rule.js';
 import { findAll, getSingle } from '../ubl-query.js';
 import { normalizeSpace } from './text.js';
 
-const DATE_PATTERN = /^(-?(?:\d{4}|[1-9]\d{4}))-(\d\d)-(\d\d)(?:Z|([+-])((?:0\d|1[0-3]):[0-5]\d|14:00))?$/;
+const DATE_PATTERN = /^(-?(?:\d{4}|[1-9]\d{4}))-(\d\d)-(\d\d)(?:Z|([+-])((?:0\d|1[0-4]):[0-5]\d))?$/;
 const MINUTE_MS = 60_000;
 
 /** Returns the first instant of an xs:date in epoch milliseconds, or NaN. A date without a time zone is in UTC. */

@@ -29,13 +29,14 @@ export function getDouble(element: XmlElement): number {
   return value;
 }
 
-/** Saxon, the engine of the official findings, orders -0.00 below zero. */
-export function isNonNegative(value: number): boolean {
-  return value >= 0 && !Object.is(value, -0);
+/** Saxon, the engine of the official findings, orders -0.00 below zero, but not the integer -0. */
+export function isNonNegative(element: XmlElement): boolean {
+  const value = getDouble(element);
+  return Object.is(value, -0) ? !/[.eE]/.test(element.text) : value >= 0;
 }
 
 export function hasNonNegativeValue(element: XmlElement, path: string): boolean {
-  return findAll(element, path).some((match) => isNonNegative(getDouble(match)));
+  return findAll(element, path).some(isNonNegative);
 }
 
 /** Keeps the binary rounding error of `value`: 0.1 becomes 0.1000000000000000055… */

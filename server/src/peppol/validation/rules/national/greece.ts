@@ -68,7 +68,7 @@ export const GREEK_RULES: RuleGroup[] = [
   },
   { appliesTo: hasGreekSeller, context: selectPaths(BUYER), fatal: { 'GR-R-005': hasName } },
   {
-    appliesTo: (document) => GREEK_COUNTRY_CODES.includes(getTaxCountry(document, SELLER)),
+    appliesTo: isSellerRegisteredInGreece,
     context: selectPaths(`${SELLER}/cbc:EndpointID`),
     fatal: { 'GR-R-009': isGreekEndpoint },
   },
@@ -78,6 +78,12 @@ export const GREEK_RULES: RuleGroup[] = [
 
 function hasGreekSeller(document: UblDocument): boolean {
   return GREEK_COUNTRY_CODES.includes(getSellerTaxCountry(document));
+}
+
+/** Ignores the tax representative and, in every release, a seller with several VAT identifiers. */
+function isSellerRegisteredInGreece(document: UblDocument): boolean {
+  const vatSchemeCount = document.findAll(`/${SELLER}`).flatMap(findExactVatSchemes).length;
+  return vatSchemeCount <= 1 && GREEK_COUNTRY_CODES.includes(getTaxCountry(document, SELLER));
 }
 
 function hasSellerInGreece(document: UblDocument): boolean {

@@ -103,5 +103,6 @@ function sumByIndicator(line: XmlElement, indicator: 'true' | 'false'): Big {
   const amounts = findAll(line, 'cac:AllowanceCharge/cbc:Amount').filter(
     ({ parent }) => getIndicator(parent) === indicator,
   );
+  if (amounts.length === 0) return ZERO;
   return roundToCents(amounts.reduce((sum, { text }) => sum.plus(parseDecimal(text)), ZERO));
 }

@@ -49,7 +49,7 @@ function hasAccountingCurrency(root: XmlElement): boolean {
 }
 
 /** The VAT total without a breakdown is the one in the accounting currency. */
-function selectDocumentCurrencyAmounts(document: UblDocument): XmlElement[] {
+function selectDocumentCurrencyAmounts(document: UblDocument): readonly XmlElement[] {
   const vatTotals = document.findAll('cac:TaxTotal/cbc:TaxAmount').filter(({ parent }) => hasBreakdown(parent));
   return selectAmounts(document).concat(vatTotals);
 }
@@ -58,12 +58,12 @@ function selectDocumentCurrencyAmounts(document: UblDocument): XmlElement[] {
 function haveVatTotalsSameSign(root: XmlElement): boolean {
   const totalsPerCurrency = ['cbc:TaxCurrencyCode', 'cbc:DocumentCurrencyCode'].map((path) => {
     const currency = getNormalizedText(root, path);
-    return findAll(root, 'cac:TaxTotal/cbc:TaxAmount')
-      .filter(({ attributes }) => attributes.get('currencyID') === currency)
-      .map(getDouble);
+    return findAll(root, 'cac:TaxTotal/cbc:TaxAmount').filter(
+      ({ attributes }) => attributes.get('currencyID') === currency,
+    );
   });
   return (
     totalsPerCurrency.every((totals) => totals.some(isNonNegative)) ||
-    totalsPerCurrency.every((totals) => totals.some((total) => total <= 0))
+    totalsPerCurrency.every((totals) => totals.some((total) => getDouble(total) <= 0))
   );
 }

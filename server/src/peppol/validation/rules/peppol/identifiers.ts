@@ -64,7 +64,9 @@ export function createIdentifierRules(formats: readonly IdentifierFormat[]): Rul
   );
   return formats.map((format) => ({
     context: (document) =>
-      assignFormats(document).flatMap((assignment) => (assignment.format === format ? assignment.element : [])),
+      assignFormats(document)
+        .filter((assignment) => assignment.format === format)
+        .map(({ element }) => element),
     [format.flag]: { [format.id]: ({ text }: XmlElement) => format.isValid(normalizeSpace(text), text) },
   }));
 }
