@@ -15,9 +15,6 @@ export const invoices = {
     closedTitle: 'This company is closed',
     closedMessage: 'Export its invoices before they are deleted.',
     exportAll: 'Export',
-    refreshFailed: 'The list could not be refreshed.',
-    showOlder: 'Show older invoices',
-    nextPageFailed: 'Older invoices could not be loaded.',
     peppolId: 'Your Peppol ID',
   },
   empty: {

@@ -15,9 +15,6 @@ export const invoices = {
     closedTitle: 'Firma je zatvorená',
     closedMessage: 'Exportujte si faktúry skôr, než budú vymazané.',
     exportAll: 'Exportovať',
-    refreshFailed: 'Zoznam sa nepodarilo obnoviť.',
-    showOlder: 'Zobraziť staršie faktúry',
-    nextPageFailed: 'Staršie faktúry sa nepodarilo načítať.',
     peppolId: 'Vaše Peppol ID',
   },
   empty: {

@@ -36,7 +36,7 @@ describe('InboxScreen', () => {
   it('fetches the next page with the cursor of the last', async () => {
     await renderInbox(createInvoices(40));
 
-    await pressButton('Show older invoices');
+    await pressButton('Show older');
 
     expect(getListRequests().at(-1)).toEqual({ filter: 'all', cursor: '30' });
   });

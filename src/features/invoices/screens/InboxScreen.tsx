@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CompanyHeaderCard } from '../../../providers/active-company/CompanyHeaderCard';
 import { useActiveCompany } from '../../../providers/active-company/useActiveCompany';
 import { useApi } from '../../../providers/session/useSession';
 import type { InvoiceFilter } from '../../../shared/api/schemas';
 import type { TabScreenProps } from '../../../shared/navigation/routes';
-import { useGutter } from '../../../shared/theme/useGutter';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchField } from '../../../shared/ui/SearchField';
@@ -14,7 +14,6 @@ import { getInvoiceSummaryQuery } from '../api/invoiceQueries';
 import { CompanyBanner } from '../components/inbox/CompanyBanner';
 import { EmptyInbox } from '../components/inbox/EmptyInbox';
 import { InboxFilters } from '../components/inbox/InboxFilters';
-import { InboxHeaderCard } from '../components/inbox/InboxHeaderCard';
 import { InboxTotals } from '../components/inbox/InboxTotals';
 import { InvoiceList } from '../components/inbox/InvoiceList';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
@@ -25,7 +24,7 @@ const MAX_SEARCH_LENGTH = 200;
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation('invoices');
   const { id: companyId } = useActiveCompany();
-  const gutter = useGutter();
+
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const { data: hasInvoices = true } = useQuery({
@@ -39,8 +38,8 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   if (!hasInvoices) return <EmptyInbox />;
 
   const header = (
-    <View className="gap-1.5 pb-1.5 pt-2" style={{ paddingHorizontal: gutter }}>
-      <InboxHeaderCard>
+    <View className="gap-1.5 pb-1.5 pt-2">
+      <CompanyHeaderCard title={t('inbox.title')}>
         <InboxTotals companyId={companyId} />
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
@@ -60,7 +59,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
             />
           </View>
         </View>
-      </InboxHeaderCard>
+      </CompanyHeaderCard>
       <InboxFilters companyId={companyId} selectedFilter={filter} onSelect={selectFilter} />
       <CompanyBanner />
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useActiveCompany } from '../../../providers/active-company/useActiveCompany';
 import { hasErrorCode } from '../../../shared/api/apiError';
+import { useCompanyRefresh } from '../../../shared/api/useCompanyRefresh';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { QueryState } from '../../../shared/ui/QueryState';
 import { Screen } from '../../../shared/ui/Screen';
@@ -10,7 +11,6 @@ import { InvoiceHeader } from '../components/detail/InvoiceHeader';
 import { UnchargedInvoiceState } from '../components/detail/UnchargedInvoiceState';
 import { PayBar } from '../components/pay/PayBar';
 import { PaySheets } from '../components/pay/PaySheets';
-import { useCompanyRefresh } from '../hooks/useCompanyRefresh';
 import { useInvoice } from '../hooks/useInvoice';
 import { usePayFlow } from '../hooks/usePayFlow';
 import { isReadable } from '../invoiceStatus';

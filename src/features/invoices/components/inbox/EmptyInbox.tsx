@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CompanyHeaderCard } from '../../../../providers/active-company/CompanyHeaderCard';
 import { useActiveCompany } from '../../../../providers/active-company/useActiveCompany';
+import { useCompanyRefresh } from '../../../../shared/api/useCompanyRefresh';
 import { copyText } from '../../../../shared/ui/copyText';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
 import { Screen } from '../../../../shared/ui/Screen';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
-import { useCompanyRefresh } from '../../hooks/useCompanyRefresh';
 import { CompanyBanner } from './CompanyBanner';
-import { InboxHeaderCard } from './InboxHeaderCard';
 
 /** The Inbox of a company that has never received an invoice. */
 export function EmptyInbox(): ReactElement {
@@ -20,7 +20,7 @@ export function EmptyInbox(): ReactElement {
 
   return (
     <Screen {...useCompanyRefresh(id)}>
-      <InboxHeaderCard />
+      <CompanyHeaderCard title={t('inbox.title')} />
       <CompanyBanner />
       <EmptyState icon="file-tray-outline" title={t('empty.all.title')} description={t('empty.all.description')}>
         <Touchable

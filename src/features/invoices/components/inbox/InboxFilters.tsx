@@ -29,7 +29,7 @@ export function InboxFilters({ companyId, selectedFilter, onSelect }: InboxFilte
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, gap: 5 }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, gap: 4 }}
     >
       {INVOICE_FILTERS.map((filter) => (
         <FilterChip

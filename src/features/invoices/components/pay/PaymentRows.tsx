@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../shared/format/dates';
 import { formatIban } from '../../../../shared/format/identifiers';
-import { formatDecimalAmount, formatMoney } from '../../../../shared/format/money';
+import { formatInputAmount, formatMoney } from '../../../../shared/format/money';
 import { CopyRow } from '../../../../shared/ui/CopyRow';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
-import { formatDecimal } from '../../invoiceText';
 import type { InvoiceDetail } from '../../invoiceTypes';
 
 interface PaymentRowsProps {
@@ -30,7 +29,7 @@ export function PaymentRows({ invoice, amountCents, isPayeeShown, children }: Pa
         <CopyRow
           label={t('payment.amount')}
           value={formatMoney(amountCents, currency)}
-          copyValue={formatDecimal(formatDecimalAmount(amountCents))}
+          copyValue={formatInputAmount(amountCents)}
         />
       )}
       {variableSymbol && <CopyRow label={t('payment.variableSymbol')} value={variableSymbol} />}
