@@ -13,6 +13,7 @@ import type { DevStack } from '../dev-stack.js';
 import { sendBankCredit } from '../mock-bank.js';
 import { registerDocumentRoutes } from './document-routes.js';
 import { getOverview } from './overview.js';
+import { sendReminder } from './send-reminder.js';
 
 const PAGE_FILES = [
   { url: '/', fileName: 'page.html', contentType: 'text/html' },
@@ -89,6 +90,9 @@ export function createConsoleServer(getStack: () => Promise<DevStack>, resetData
     '/companies/:companyId/balance',
     { schema: { params: companyParamsSchema, body: z.object({ balanceCents: z.int().min(0) }) } },
     async ({ params, body }) => setBalance(await getStack(), params.companyId, body.balanceCents),
+  );
+  app.post('/reminders', { schema: { body: z.object({ companyId: z.uuid() }) } }, async ({ body }) =>
+    sendReminder((await getStack()).dependencies, body.companyId),
   );
   app.post('/reset', async () => {
     await resetData();

@@ -74,6 +74,14 @@
 
       <section>
         <h2>Pushes</h2>
+        <form id="reminder">
+          <label
+            >Company
+            <select name="companyId" data-options="companyIds" required></select
+          ></label>
+          <button class="secondary">Run the 08:00 reminder now</button>
+        </form>
+        <p class="hint">It sends a push only if an unpaid invoice is due today or tomorrow.</p>
         <ul id="pushes"></ul>
       </section>
     </main>

@@ -101,6 +101,7 @@ handleSubmit('credit', ({ variableSymbol }) => {
   const { amountCents } = overview.topUps.find((topUp) => topUp.variableSymbol === variableSymbol);
   return sendRequest('POST', 'bank-credits', { variableSymbol, amountCents });
 });
+handleSubmit('reminder', ({ companyId }) => sendRequest('POST', 'reminders', { companyId }));
 getElement('reset').addEventListener('click', () => reportOutcome(sendRequest('POST', 'reset', {})));
 
 refreshOverview();

@@ -18,7 +18,14 @@ const needsTransfer = or(
   notInArray(invoices.paymentDisabledReason, ['direct_debit', 'paid_by_card', 'paid_in_cash']),
 );
 
-function listCompaniesToRemind(db: Database, localDate: string) {
+interface ReminderScope {
+  localDate: string;
+  receivedBefore: Date;
+  /** All companies when absent. */
+  companyId?: string;
+}
+
+function listCompaniesToRemind(db: Database, { localDate, receivedBefore, companyId }: ReminderScope) {
   const sentReminder = db
     .select()
     .from(paymentReminders)
@@ -30,15 +37,26 @@ function listCompaniesToRemind(db: Database, localDate: string) {
     .where(
       and(
         eq(companies.status, 'active'),
+        companyId ? eq(companies.id, companyId) : undefined,
         notExists(sentReminder),
         isCountedAsUnpaid,
         needsTransfer,
         sql`${invoices.dueDate} between ${localDate} and ${localDate}::date + 1`,
-        // An invoice that arrives later in the morning has just had its own push.
-        lt(invoices.receivedAt, fromZonedTime(`${localDate}T${REMINDER_TIME}`, LOCAL_TIME_ZONE)),
+        lt(invoices.receivedAt, receivedBefore),
       ),
     )
     .groupBy(companies.id);
+}
+
+export async function remindCompanies(db: Database, scope: ReminderScope): Promise<void> {
+  const { localDate } = scope;
+  for (const { companyId, invoiceCount } of await listCompaniesToRemind(db, scope)) {
+    await db.transaction(async (tx) => {
+      const { rowCount } = await tx.insert(paymentReminders).values({ companyId, localDate }).onConflictDoNothing();
+      if (rowCount === 0) return;
+      await enqueuePush(tx, { roles: ['owner', 'operator'], payload: { type: 'reminder', companyId, invoiceCount } });
+    });
+  }
 }
 
 /** Reminds each company that has invoices due today or tomorrow, once per local date however often it is called. */
@@ -48,12 +66,8 @@ export async function enqueueReminders(db: Database, clock: Clock): Promise<void
   if (localTime < REMINDER_TIME || localTime > LATEST_REMINDER_TIME) return;
 
   const localDate = getLocalDate(now);
-  for (const { companyId, invoiceCount } of await listCompaniesToRemind(db, localDate)) {
-    await db.transaction(async (tx) => {
-      const { rowCount } = await tx.insert(paymentReminders).values({ companyId, localDate }).onConflictDoNothing();
-      if (rowCount === 0) return;
-      await enqueuePush(tx, { roles: ['owner', 'operator'], payload: { type: 'reminder', companyId, invoiceCount } });
-    });
-  }
+  // An invoice that arrives later in the morning has just had its own push.
+  const receivedBefore = fromZonedTime(`${localDate}T${REMINDER_TIME}`, LOCAL_TIME_ZONE);
+  await remindCompanies(db, { localDate, receivedBefore });
   await db.delete(paymentReminders).where(lt(paymentReminders.localDate, localDate));
 }
