@@ -33,7 +33,7 @@ export function getDefaultMonth(companyCreatedAt: string): DateRange {
 
 /** Sets one end of range, and moves the other end along where the range would be reversed. */
 export function setRangeDate(range: DateRange, name: keyof DateRange, date: string): DateRange {
-  const { fromDate, toDate } = { ...range, [name]: date };
+  const { fromDate, toDate }: DateRange = { ...range, [name]: date };
   return fromDate <= toDate ? { fromDate, toDate } : { fromDate: date, toDate: date };
 }
 

@@ -25,7 +25,7 @@ export const exportTexts = {
   dateFieldTitle: 'Vybrať faktúry podľa',
   dateFields: {
     receivedAt: { title: 'Dátumu prijatia', description: 'V mesačných exportoch nič nevypadne' },
-    issueDate: { title: 'Dátumu vyhotovenia', description: 'Ak na doklade chýba, platí dátum prijatia' },
+    issueDate: { title: 'Dátumu vystavenia', description: 'Ak na doklade chýba, platí dátum prijatia' },
   },
   contentsTitle: 'Obsah súboru ZIP',
   contents: {

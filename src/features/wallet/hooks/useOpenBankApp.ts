@@ -6,7 +6,7 @@ import { openFirstBankLink } from '../../../shared/payments/openFirstBankLink';
 import { getTopUpPaymentLinks } from '../../../shared/payments/paymentLinks';
 import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
 
-export function useOpenBankApp(topUp: Schemas['TopUp']): UseMutationResult<void, Error, void> {
+export function useOpenBankApp(topUp: Schemas['TopUp']): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('wallet');
   const { bankLink } = useServices();
   const { iban, amountCents, payeeName, variableSymbol } = topUp;
