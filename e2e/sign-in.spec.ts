@@ -1,10 +1,10 @@
 import { expect, type Page, test } from '@playwright/test';
-import { createCompany, createEmailAddress, createUser } from './support/factories';
+import { createCompany, createEmailAddress, createUser, openApp } from './support/factories';
 import { waitForEmailCode } from './support/mockServers';
 import { enterCode, requestEmailCode, signInWithEmail } from './support/signInSteps';
 
 async function signInWithProvider(page: Page, provider: 'Apple' | 'Google', email: string) {
-  await page.goto('/');
+  await openApp(page);
   await page.getByRole('button', { name: `Continue with ${provider}` }).click();
   await page.getByRole('textbox', { name: 'Account email' }).fill(email);
   await page.getByRole('button', { name: 'Use this account' }).click();

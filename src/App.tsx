@@ -4,7 +4,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreLanguage } from './locales/i18n';
@@ -15,12 +14,12 @@ import { ServicesContext } from './providers/services/useServices';
 import { SessionProvider } from './providers/session/SessionProvider';
 import type { Services } from './services/services';
 import { FONT_ASSETS } from './shared/theme/fonts';
+import { useColors } from './shared/theme/useColors';
 
 void SplashScreen.preventAutoHideAsync();
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
-
 export function App({ services }: { services: Services }): ReactElement | null {
+  const colors = useColors();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isLanguageRestored, setIsLanguageRestored] = useState(false);
   // The system font is better than a splash screen that never ends.
@@ -36,7 +35,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <ServicesContext value={services}>

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createCompany, createEmailAddress, createUser, openAppAs } from '../support/factories';
+import { createCompany, createEmailAddress, createUser, openApp, openAppAs } from '../support/factories';
 import { waitForEmailCode } from '../support/mockServers';
 import { failApiCalls, stallApiCalls, test } from '../support/screens';
 
@@ -7,7 +7,7 @@ test('Sign-in by email', async ({ page, t, capture }) => {
   const email = createEmailAddress();
   const emailField = page.getByRole('textbox', { name: t('auth:email.label') });
   const codeField = page.getByLabel(t('auth:code.label'));
-  await page.goto('/');
+  await openApp(page);
   await expect(page.getByText(t('auth:subline'))).toBeVisible();
   await capture('sign-in', { isFilled: true });
 
@@ -32,7 +32,7 @@ test('Sign-in by email', async ({ page, t, capture }) => {
 });
 
 test('Sign-in without a network', async ({ page, context, t, capture }) => {
-  await page.goto('/');
+  await openApp(page);
   await expect(page.getByText(t('auth:subline'))).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('button', { name: t('auth:continueWithApple') }).click();

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { openApp } from './factories';
 import { waitForEmailCode } from './mockServers';
 
 export async function requestEmailCode(page: Page, email: string): Promise<void> {
-  await page.goto('/');
+  await openApp(page);
   await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();

@@ -23,7 +23,6 @@ export function DevicePdfViewer(props: PdfViewerProps): ReactElement {
         singlePage={isPreview}
         fitPolicy={FIT_WIDTH}
         maxScale={MAX_SCALE}
-        onLoadComplete={(pageCount) => props.onLoad?.(pageCount)}
         onError={props.onError}
         style={styles.pdf}
       />

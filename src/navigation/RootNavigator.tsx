@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSessionState } from '../providers/session/useSessionState';
 import { UserProviders } from '../providers/UserProviders';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -7,15 +6,10 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function RootNavigator(): ReactElement {
   const { session } = useSessionState();
+  if (!session) return <SignedOutNavigator />;
   return (
-    <View className="flex-1 bg-background">
-      {session ? (
-        <UserProviders key={session.userId}>
-          <SignedInNavigator />
-        </UserProviders>
-      ) : (
-        <SignedOutNavigator />
-      )}
-    </View>
+    <UserProviders key={session.userId}>
+      <SignedInNavigator />
+    </UserProviders>
   );
 }

@@ -6,7 +6,6 @@ export interface PdfViewerProps {
   /** `preview` draws the first page and ignores touches; `full` scrolls and zooms. */
   mode: 'preview' | 'full';
   accessibilityLabel: string;
-  onLoad?: (pageCount: number) => void;
   onError: (error: unknown) => void;
 }
 

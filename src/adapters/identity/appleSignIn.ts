@@ -39,7 +39,9 @@ export async function signInWithAppleInBrowser(
     nonce,
     state,
   });
-  const result = await openAuthSessionAsync(`${AUTHORIZATION_URL}?${query}`, APP_REDIRECT_URL);
+  // Apple documents %20 for a space, where URLSearchParams writes a plus sign.
+  const url = `${AUTHORIZATION_URL}?${query.toString().replaceAll('+', '%20')}`;
+  const result = await openAuthSessionAsync(url, APP_REDIRECT_URL);
   if (result.type !== 'success') return null;
 
   const { searchParams } = new URL(result.url);

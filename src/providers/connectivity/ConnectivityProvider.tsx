@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { getI18n } from 'react-i18next';
 import { AppState } from 'react-native';
+import { getLanguage } from '../../locales/i18n';
 import { createHttpClient } from '../../shared/api/createHttpClient';
 import { useServices } from '../services/useServices';
 import { HttpClientContext } from './useHttpClient';
@@ -16,7 +16,7 @@ export function ConnectivityProvider({ children }: PropsWithChildren): ReactElem
   const [httpClient] = useState(() =>
     createHttpClient({
       apiUrl,
-      getLanguage: () => getI18n().language,
+      getLanguage,
       onReachabilityChange: setIsServerReachable,
     }),
   );

@@ -42,7 +42,6 @@ export function EmailForm({ defaultEmail = '', onSubmit }: EmailFormProps): Reac
       <FormTextField
         control={control}
         name="email"
-        size="large"
         label={t('email.label')}
         placeholder={t('email.placeholder')}
         inputMode="email"
