@@ -155,7 +155,7 @@ export const invoices = {
   warnings: {
     ibanChangedTitle: 'The supplier’s account has changed',
     ibanChanged:
-      'This invoice: {{iban}}\nPaid before: {{previousIbans}}\nConfirm the change with the supplier on a phone number you already know.',
+      'Confirm the change with the supplier on a phone number you already know.\n\nThis invoice:\n{{iban}}\nPaid before:\n{{previousIbans}}',
     duplicateTitle: 'Possible duplicate',
     duplicateUnpaid: 'Another document from this supplier has the same number and date. Pay only one of them.',
     duplicatePaid: 'Another document with the same number and date is already marked paid.',

@@ -62,7 +62,7 @@ export const invoices = {
   },
   paid: {
     markPaid: 'Označiť úhradu',
-    markUnpaid: 'Zrušiť úhradu',
+    markUnpaid: 'Zrušiť označenie',
     marked: { paid: 'Faktúra {{name}} označená ako uhradená', unpaid: 'Faktúra {{name}} označená ako neuhradená' },
     rejected: 'Stav faktúry {{name}} sa nezmenil. {{reason}}',
     superseded: 'Faktúru {{name}} neskôr zmenil niekto iný, preto platí jeho zmena.',
@@ -71,7 +71,7 @@ export const invoices = {
   },
   detail: {
     title: 'Faktúra',
-    recipient: 'Pre {{company}}',
+    recipient: 'Pre firmu {{company}}',
     xml: 'XML',
     downloadXml: 'Stiahnuť XML',
     share: 'Zdieľať',
@@ -158,7 +158,7 @@ export const invoices = {
   warnings: {
     ibanChangedTitle: 'Dodávateľ uvádza iný účet',
     ibanChanged:
-      'Táto faktúra: {{iban}}\nDoterajšie úhrady: {{previousIbans}}\nZmenu si overte u dodávateľa na telefónnom čísle, ktoré už poznáte.',
+      'Zmenu si overte u dodávateľa na telefónnom čísle, ktoré už poznáte.\n\nÚčet na tejto faktúre:\n{{iban}}\nDoteraz ste platili na:\n{{previousIbans}}',
     duplicateTitle: 'Možná duplicita',
     duplicateUnpaid: 'Iný doklad od tohto dodávateľa má rovnaké číslo aj dátum. Uhraďte iba jeden z nich.',
     duplicatePaid: 'Iný doklad s rovnakým číslom a dátumom je už označený ako uhradený.',
@@ -194,7 +194,7 @@ export const invoices = {
   },
   fields: {
     title: 'Údaje faktúry',
-    description: 'Strany, položky a DPH z XML',
+    description: 'Dodávateľ, položky a DPH z XML',
     number: 'Číslo',
     issueDate: 'Dátum vyhotovenia',
     deliveryDate: 'Dátum dodania',

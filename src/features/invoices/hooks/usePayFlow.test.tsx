@@ -97,6 +97,17 @@ describe('Pay', () => {
     expect(getOfferedPaths()).toEqual(['/']);
   });
 
+  it('opens no bank app when the user goes back during the refetch', async () => {
+    await renderInvoiceDetail();
+    fakeApi.setRoute('GET /invoices/:invoiceId', hangRequest);
+    await pressPay();
+
+    await pressButton('Back');
+    await advanceTime(5_000);
+
+    expect(getOfferedPaths()).toEqual([]);
+  });
+
   it.each([
     [/Paid before:\sSK68 0720/, { warnings: ['iban_changed'], previousIbans: ['SK6807200002891987426353'] }],
     [/already marked paid/, { duplicates: [createLink({ paymentStatus: 'paid' })] }],

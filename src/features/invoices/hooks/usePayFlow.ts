@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +44,7 @@ export interface PayFlow {
 export function usePayFlow(): PayFlow {
   const { t } = useTranslation('invoices');
   const { api, userId } = useSession();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { bankLink } = useServices();
   const getLatestInvoice = useLatestInvoice();
@@ -51,7 +53,7 @@ export function usePayFlow(): PayFlow {
   const [confirmation, setConfirmation] = useState<PayConfirmation | null>(null);
   const [sheetContent, setSheetContent] = useState<PaymentSheetContent | null>(null);
 
-  const { mutate: runTask, isPending } = useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: (task: () => Promise<unknown>) => task(),
     onError: showErrorToast,
   });
@@ -61,6 +63,11 @@ export function usePayFlow(): PayFlow {
     onSuccess: (_response, { companyId, id }) =>
       queryClient.invalidateQueries({ queryKey: queryKeys.getInvoiceKey(companyId, id) }),
   });
+
+  /** Ignores a second tap, which would open the bank app twice. */
+  function runTask(task: () => Promise<unknown>): void {
+    if (!isPending) mutate(task);
+  }
 
   function showSheet(content: PaymentSheetContent): void {
     setSheetContent(content);
@@ -82,6 +89,7 @@ export function usePayFlow(): PayFlow {
 
   async function checkAndPay(shownInvoice: InvoiceDetail, destination: Destination): Promise<void> {
     const invoice = await getLatestInvoice(shownInvoice);
+    if (!navigation.isFocused()) return;
     if (!isPayable(invoice)) {
       const { paymentDisabledReason: reason } = invoice;
       showToast({ message: reason ? t(`pay.disabled.${reason}`) : t('pay.alreadyPaid'), tone: 'info' });

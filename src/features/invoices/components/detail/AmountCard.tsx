@@ -12,6 +12,14 @@ import { formatInvoiceAmount, formatRecentTime, joinParts } from '../../invoiceT
 import type { InvoiceDetail, InvoicesTranslator } from '../../invoiceTypes';
 import { ValidationSection } from './ValidationSection';
 
+// A longer amount does not fit a 320 dp screen in the largest type size.
+const MAX_LARGE_AMOUNT_LENGTH = 14;
+
+function getAmountLabel(t: InvoicesTranslator, { isPaymentTracked, paymentStatus }: InvoiceDetail): string {
+  if (!isPaymentTracked) return t('detail.total');
+  return t(paymentStatus === 'paid' ? 'payment.amount' : 'detail.amountToPay');
+}
+
 function getDueText(t: InvoicesTranslator, { dueDate, isPaymentTracked, paymentStatus }: InvoiceDetail): string | null {
   if (dueDate === null || !isPaymentTracked || paymentStatus === 'paid') return null;
   const dayCount = getDaysFromToday(dueDate);
@@ -44,10 +52,15 @@ export function AmountCard({ invoice }: { invoice: InvoiceDetail }): ReactElemen
     <RowGroup>
       <View className="gap-1 px-4 pb-4 pt-3.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="overline">{t(invoice.isPaymentTracked ? 'detail.amountToPay' : 'detail.total')}</Text>
+          <Text variant="overline">{getAmountLabel(t, invoice)}</Text>
           <StatusPill label={t(`status.${status}`)} tone={STATUS_STYLES[status].tone} />
         </View>
-        <Text variant={amount.length > 14 ? 'title' : 'amount'} numberOfLines={1} adjustsFontSizeToFit selectable>
+        <Text
+          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'amount'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          selectable
+        >
           {amount}
         </Text>
         <Text variant="caption" color={invoice.isOverdue ? 'on-danger' : 'caption'}>

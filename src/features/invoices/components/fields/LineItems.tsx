@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatMoney, parseAmountCents } from '../../../../shared/format/money';
 import { Button } from '../../../../shared/ui/Button';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
@@ -13,8 +14,16 @@ const LINE_BATCH_SIZE = 50;
 
 type Line = InvoiceFields['lines'][number];
 
-function describeLine(t: InvoicesTranslator, { quantity, unitPrice, baseQuantity, vatRate }: Line): string {
-  const price = unitPrice && joinParts([formatDecimal(unitPrice), baseQuantity !== '1' && baseQuantity], ' / ');
+/** A unit price may have more than two decimals, and then keeps them all. */
+function formatUnitPrice(unitPrice: string, currency: string | null): string {
+  const priceCents = parseAmountCents(unitPrice);
+  return priceCents === null ? joinParts([formatDecimal(unitPrice), currency], ' ') : formatMoney(priceCents, currency);
+}
+
+function describeLine(t: InvoicesTranslator, line: Line, currency: string | null): string {
+  const { quantity, unitPrice, baseQuantity, vatRate } = line;
+  const price =
+    unitPrice && joinParts([formatUnitPrice(unitPrice, currency), baseQuantity !== '1' && baseQuantity], ' / ');
   return joinParts([
     joinParts([quantity && formatDecimal(quantity), price], ' × '),
     vatRate && t('fields.vatRate', { rate: formatDecimal(vatRate) }),
@@ -34,7 +43,7 @@ export function LineItems({ fields }: { fields: InvoiceFields }): ReactElement |
           key={index}
           title={line.name ?? line.description ?? String(index + 1)}
           titleLineCount={6}
-          description={describeLine(t, line)}
+          description={describeLine(t, line, currency)}
           trailing={<Amount amountCents={line.netCents} currency={currency} />}
         />
       ))}

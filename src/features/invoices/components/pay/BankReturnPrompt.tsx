@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../../shared/ui/useConfirm';
 import { useOpenedPayment } from '../../hooks/useOpenedPayment';
 import { useSetPaymentStatus } from '../../hooks/useSetPaymentStatus';
-import { formatInvoiceAmount, getSupplierName, joinParts } from '../../invoiceText';
+import { getSupplierName, joinParts } from '../../invoiceText';
 import type { Invoice } from '../../invoiceTypes';
 
 /**
@@ -20,7 +20,7 @@ export function BankReturnPrompt(): null {
     const isPaid = await confirm({
       title: t('pay.returnTitle'),
       message: t('pay.returnMessage', {
-        name: joinParts([invoice.number, getSupplierName(invoice), formatInvoiceAmount(invoice)]),
+        name: joinParts([getSupplierName(invoice), invoice.number]),
       }),
       confirmLabel: t('paid.markPaid'),
       cancelLabel: t('pay.notYet'),

@@ -14,7 +14,7 @@ interface PayBarProps {
   onPay: () => void;
 }
 
-/** The content of the detail's bottom bar. The buttons stack when their labels do not fit side by side. */
+/** The content of the detail's bottom bar.  */
 export function PayBar({ invoice, isBusy, onPay }: PayBarProps): ReactElement {
   const { t } = useTranslation('invoices');
   const togglePaid = useTogglePaid();
@@ -33,7 +33,7 @@ export function PayBar({ invoice, isBusy, onPay }: PayBarProps): ReactElement {
           {t(`pay.disabled.${disabledReason}`)}
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         {invoice.isPaymentTracked && (
           <Button
             variant="outline"
@@ -41,7 +41,7 @@ export function PayBar({ invoice, isBusy, onPay }: PayBarProps): ReactElement {
             icon={isPaid ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
             label={t(isPaid ? 'paid.markUnpaid' : 'paid.markPaid')}
             onPress={() => togglePaid(invoice)}
-            className="min-w-[132px] grow gap-1.5 px-3"
+            className="min-w-[132px] max-w-[44%] gap-1.5 px-3"
           />
         )}
         <Button
@@ -50,7 +50,7 @@ export function PayBar({ invoice, isBusy, onPay }: PayBarProps): ReactElement {
           disabled={!isPayable(invoice)}
           isLoading={isBusy}
           onPress={onPay}
-          className="max-w-full grow-[100] px-3"
+          className="flex-1 px-2"
         />
       </View>
     </>

@@ -25,6 +25,7 @@ export function PayConfirmationSheet({
   const { invoice, warnings } = confirmation;
   const fullPayment = getFullPayment(invoice);
   const remainderPayment = getRemainderPayment(invoice);
+  const hasSevereWarning = warnings.some(({ tone }) => tone === 'danger');
   const fullLabel =
     invoice.creditedCents > 0
       ? t('pay.payFull', { amount: formatMoney(fullPayment.amountCents) })
@@ -37,6 +38,7 @@ export function PayConfirmationSheet({
       ))}
       {remainderPayment && (
         <Button
+          variant={hasSevereWarning ? 'outline' : 'filled'}
           label={t('pay.payRemainder', { amount: formatMoney(remainderPayment.amountCents) })}
           onPress={() => onConfirm(remainderPayment)}
         />
