@@ -29,7 +29,7 @@ export const common = {
     title: 'Zahodiť zmeny?',
     message: 'Zadané údaje nie sú uložené.',
     confirm: 'Zahodiť',
-    cancel: 'Pokračovať',
+    cancel: 'Ponechať',
   },
   promotion: {
     title: 'Urobiť z člena vlastníka?',

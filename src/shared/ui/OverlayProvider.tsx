@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useOpenSheetCount } from './openSheetCount';
 import { ToastHost } from './ToastHost';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from './useConfirm';
 
@@ -13,6 +15,7 @@ interface ConfirmRequest {
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const [currentRequest] = requests;
+  const hasOpenSheet = useOpenSheetCount((count) => count > 0);
 
   const confirm = useCallback<Confirm>(
     (options) => new Promise((resolve) => setRequests((queue) => [...queue, { options, resolve }])),
@@ -26,7 +29,17 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={confirm}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        {/* A sheet is not a native modal, so screen readers would otherwise reach the screen behind it. */}
+        <View
+          className="flex-1"
+          collapsable={false}
+          accessibilityElementsHidden={hasOpenSheet}
+          importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
+        >
+          {children}
+        </View>
+      </BottomSheetModalProvider>
       <ToastHost />
       {currentRequest && <ConfirmDialog {...currentRequest.options} onAnswer={answerRequest} />}
     </ConfirmContext>

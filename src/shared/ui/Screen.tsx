@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useColors } from '../theme/useColors';
 import { useGutter } from '../theme/useGutter';
 import { BottomBar } from './BottomBar';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const BOTTOM_PADDING = 16;
 
@@ -26,6 +27,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const { contentRef, scrollViewProps } = useFocusedInputScroll();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = BOTTOM_PADDING + (footer || hasTabBar ? 0 : insets.bottom);
 
@@ -41,6 +43,7 @@ export function Screen(props: ScreenProps): ReactElement {
       </View>
       {isScrollable ? (
         <ScrollView
+          {...scrollViewProps}
           // A hardware keyboard can then scroll a screen that has no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -58,6 +61,7 @@ export function Screen(props: ScreenProps): ReactElement {
           }
         >
           <View
+            ref={contentRef}
             className="w-full max-w-content grow gap-3 self-center"
             style={{ paddingHorizontal: gutter, paddingTop: header ? 12 : 8, paddingBottom }}
           >

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './openSheetCount';
 import { Text } from './Text';
 
 const MAX_HEIGHT_RATIO = 0.9;
@@ -63,12 +64,14 @@ function SheetModal({ isOpen, onClose, title, children }: SheetProps): ReactElem
     const modal = modalRef.current;
     isPresentedRef.current = true;
     modal?.present();
+    const unregisterSheet = registerOpenSheet();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => {
       isPresentedRef.current = false;
+      unregisterSheet();
       subscription.remove();
       Keyboard.dismiss();
       modal?.dismiss();
@@ -102,7 +105,7 @@ function SheetModal({ isOpen, onClose, title, children }: SheetProps): ReactElem
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="-mb-1 -mr-2.5 flex-row items-center gap-2 pt-1">
-            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t('actions.close')} onPress={onClose} />

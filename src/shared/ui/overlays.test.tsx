@@ -52,6 +52,14 @@ describe('Sheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('hides the screen behind it from screen readers', async () => {
+    render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
+
+    await pressButton('Open');
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
   it('opens again after it was closed', async () => {
     render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
     await pressButton('Open');

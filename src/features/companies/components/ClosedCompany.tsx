@@ -17,18 +17,23 @@ export function ClosedCompany({ company }: { company: Schemas['Company'] }): Rea
     : t('closed.purgedText');
 
   return (
-    <Screen header={<HeaderBar title={t('closed.title')} subtitle={company.name} />}>
-      <EmptyState icon="archive-outline" title={t('closed.heading')} description={description}>
-        {exportAvailableUntil && (
-          <Button
-            size="large"
-            icon="download-outline"
-            label={t('closed.export')}
-            onPress={() => navigation.navigate('Export', { companyId, isEverything: true })}
-          />
-        )}
-        <Button size="large" variant="outline" label={t('common:actions.done')} onPress={navigation.goBack} />
-      </EmptyState>
+    <Screen
+      header={<HeaderBar title={t('closed.title')} subtitle={company.name} />}
+      footer={
+        <>
+          {exportAvailableUntil && (
+            <Button
+              size="large"
+              icon="download-outline"
+              label={t('closed.export')}
+              onPress={() => navigation.navigate('Export', { companyId, isEverything: true })}
+            />
+          )}
+          <Button size="large" variant="outline" label={t('common:actions.done')} onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <EmptyState icon="archive-outline" title={t('closed.heading')} description={description} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '../../../shared/api/schemas';
 import { formatMoney } from '../../../shared/format/money';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { InfoRow } from '../../../shared/ui/InfoRow';
-import { ROLE_TONES, RolePill } from '../../../shared/ui/RolePill';
+import { ROLE_TONES } from '../../../shared/ui/RolePill';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 
@@ -14,7 +14,7 @@ interface ClosureConsequencesProps {
 }
 
 export function ClosureConsequences({ company, members }: ClosureConsequencesProps): ReactElement {
-  const { t } = useTranslation('companies');
+  const { t } = useTranslation(['companies', 'common']);
   const balanceCents = company.walletBalanceCents;
 
   return (
@@ -49,8 +49,9 @@ export function ClosureConsequences({ company, members }: ClosureConsequencesPro
           <Row
             key={userId}
             title={email}
+            titleLineCount={1}
+            description={t(`common:roles.${role}`)}
             leading={<Avatar name={email} tone={ROLE_TONES[role]} />}
-            trailing={<RolePill role={role} />}
           />
         ))}
       </RowGroup>

@@ -28,46 +28,50 @@ export function CompanyCard({ company, counts, isSelected, onPress }: CompanyCar
     <Touchable
       onPress={onPress}
       className={clsx(
-        'flex-row items-center gap-3 rounded-2xl bg-surface',
+        'gap-2.5 rounded-2xl bg-surface',
         isSelected ? 'border-2 border-primary p-[11px]' : 'border border-border p-3',
       )}
     >
-      <Avatar
-        name={name}
-        shape="square"
-        size={42}
-        tone={isSelected ? 'primary' : status === 'active' ? 'info' : 'neutral'}
-      />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-3">
-          <Text variant="label" numberOfLines={2} className="flex-1">
-            {name}
-          </Text>
-          <Text variant="label" isTabular className="shrink-0">
-            {formatMoney(company.walletBalanceCents)}
-          </Text>
-        </View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption">{company.peppolId}</Text>
-          <Text variant="caption">{t('picker.wallet')}</Text>
-        </View>
-        <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
-          <RolePill role={company.role} />
-          {status !== 'active' && <StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
-          {!company.notificationsEnabled && (
-            <StatusPill label={t('picker.muted')} tone="neutral" icon="notifications-off-outline" />
-          )}
-          {isSelected && (
-            <View className="ml-auto flex-row items-center gap-1">
-              <Icon name="checkmark-circle" size={15} color="link" />
-              <Text variant="caption" weight="medium" color="link">
-                {t('picker.selected')}
+      <View className="flex-row items-center gap-3">
+        <Avatar
+          name={name}
+          shape="square"
+          size={42}
+          tone={isSelected ? 'primary' : status === 'active' ? 'info' : 'neutral'}
+        />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row gap-3">
+            <View className="flex-1 gap-0.5">
+              <Text variant="label" numberOfLines={2}>
+                {name}
               </Text>
+              <Text variant="caption">{company.peppolId}</Text>
             </View>
-          )}
+            <View className="items-end gap-0.5">
+              <Text variant="label" isTabular>
+                {formatMoney(company.walletBalanceCents)}
+              </Text>
+              <Text variant="caption">{t('picker.wallet')}</Text>
+            </View>
+          </View>
+          <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
+            <RolePill role={company.role} />
+            {status !== 'active' && <StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+            {!company.notificationsEnabled && (
+              <StatusPill label={t('picker.muted')} tone="neutral" icon="notifications-off-outline" />
+            )}
+            {isSelected && (
+              <View className="ml-auto flex-row items-center gap-1">
+                <Icon name="checkmark-circle" size={15} color="link" />
+                <Text variant="caption" weight="medium" color="link">
+                  {t('picker.selected')}
+                </Text>
+              </View>
+            )}
+          </View>
         </View>
-        {counts && status !== 'closed' && <CompanyCounts counts={counts} />}
       </View>
+      {counts && status !== 'closed' && <CompanyCounts counts={counts} />}
     </Touchable>
   );
 }

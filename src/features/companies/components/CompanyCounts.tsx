@@ -18,7 +18,7 @@ export function CompanyCounts({ counts }: { counts: Schemas['InvoiceCounts'] }):
   if (visibleCounts.length === 0) return null;
 
   return (
-    <View className="mt-1.5 flex-row flex-wrap gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1 border-t border-divider pt-2.5">
       {visibleCounts.map(({ field, icon, color }) => (
         <View key={field} className="flex-row items-center gap-1">
           <Icon name={icon} size={13} color={color} />

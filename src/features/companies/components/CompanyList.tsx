@@ -8,6 +8,7 @@ import { Text } from '../../../shared/ui/Text';
 import { useInvoiceCounts } from '../api/companyQueries';
 import { filterCompanies } from '../filterCompanies';
 import { CompanyCard } from './CompanyCard';
+import { ReceivedInvites } from './ReceivedInvites';
 
 const MIN_SEARCHABLE_COMPANY_COUNT = 8;
 
@@ -20,22 +21,27 @@ export function CompanyList({ onSelect }: { onSelect: (company: Schemas['Company
   const visibleCompanies = isSearchable ? filterCompanies(companies, search) : companies;
 
   return (
-    <View className="gap-2">
-      {isSearchable && <SearchField value={search} onChangeText={setSearch} placeholder={t('picker.search')} />}
-      {visibleCompanies.map((company) => (
-        <CompanyCard
-          key={company.id}
-          company={company}
-          counts={counts?.find(({ companyId }) => companyId === company.id)}
-          isSelected={company.id === activeCompany?.id}
-          onPress={() => onSelect(company)}
-        />
-      ))}
-      {visibleCompanies.length === 0 && (
-        <Text color="secondary" className="px-4 py-8 text-center">
-          {t('picker.noMatch')}
-        </Text>
-      )}
-    </View>
+    <>
+      {/* Below a long list, an invite would go unnoticed. */}
+      {isSearchable && <ReceivedInvites />}
+      <View className="gap-2">
+        {isSearchable && <SearchField value={search} onChangeText={setSearch} placeholder={t('picker.search')} />}
+        {visibleCompanies.map((company) => (
+          <CompanyCard
+            key={company.id}
+            company={company}
+            counts={counts?.find(({ companyId }) => companyId === company.id)}
+            isSelected={company.id === activeCompany?.id}
+            onPress={() => onSelect(company)}
+          />
+        ))}
+        {visibleCompanies.length === 0 && (
+          <Text color="secondary" className="px-4 py-8 text-center">
+            {t('picker.noMatch')}
+          </Text>
+        )}
+      </View>
+      {!isSearchable && <ReceivedInvites />}
+    </>
   );
 }

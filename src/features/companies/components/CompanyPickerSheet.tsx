@@ -9,7 +9,6 @@ import { Sheet } from '../../../shared/ui/Sheet';
 import { CompanyList } from './CompanyList';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { PickerActions } from './PickerActions';
-import { ReceivedInvites } from './ReceivedInvites';
 
 interface CompanyPickerSheetProps {
   isOpen: boolean;
@@ -42,7 +41,6 @@ export function CompanyPickerSheet({ isOpen, onClose }: CompanyPickerSheetProps)
     <>
       <Sheet isOpen={isOpen && !isCodeSheetOpen} onClose={onClose} title={t('picker.title')}>
         <CompanyList onSelect={openCompany} />
-        <ReceivedInvites />
         <PickerActions onEnterCode={() => setIsCodeSheetOpen(true)} onAddCompany={addCompany} />
       </Sheet>
       <InviteCodeSheet isOpen={isOpen && isCodeSheetOpen} onClose={() => setIsCodeSheetOpen(false)} />

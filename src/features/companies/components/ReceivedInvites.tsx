@@ -16,10 +16,10 @@ export function ReceivedInvites(): ReactElement | null {
   const acceptance = useAcceptInvite();
 
   function acceptInvite({ code }: Schemas['ReceivedInvite']): void {
-    acceptance.mutate(code, {
-      onSuccess: () => showToast({ message: t('invite.accepted'), tone: 'success' }),
-      onError: showErrorToast,
-    });
+    // The callbacks of mutate would not run, because the new company can remount this list.
+    acceptance
+      .mutateAsync(code)
+      .then(() => showToast({ message: t('invite.accepted'), tone: 'success' }), showErrorToast);
   }
 
   if (invites.length === 0) return null;

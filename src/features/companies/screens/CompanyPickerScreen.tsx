@@ -49,8 +49,7 @@ export function CompanyPickerScreen({ navigation }: RootScreenProps<'CompanyPick
           </View>
         }
       />
-      {hasCompanies && <CompanyList onSelect={openCompany} />}
-      <ReceivedInvites />
+      {hasCompanies ? <CompanyList onSelect={openCompany} /> : <ReceivedInvites />}
       {!hasCompanies && (
         <EmptyState icon="business-outline" title={t('picker.emptyTitle')} description={t('picker.emptyDescription')}>
           <Button size="large" icon="add" label={t('picker.add')} onPress={addCompany} />

@@ -11,19 +11,21 @@ interface PersonRowProps {
   menu?: { label: string; onPress: () => void };
 }
 
-/** A member or an invite. The pill moves below a long address, so that the address stays readable. */
+/** A member or an invite. The pill is on the second line, so that the address has the whole first one. */
 export function PersonRow({ email, description, leading, pill, menu }: PersonRowProps): ReactElement {
   return (
     <View className="min-h-[62px] flex-row items-center gap-3 px-4 py-2.5">
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-        <View className="max-w-full gap-0.5">
-          <Text variant="label" numberOfLines={2}>
-            {email}
+      <View className="flex-1 gap-1">
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {pill}
+          <Text variant="caption" className="shrink">
+            {description}
           </Text>
-          <Text variant="caption">{description}</Text>
         </View>
-        {pill}
       </View>
       {menu && (
         <View className="-ml-2.5 -mr-3.5">

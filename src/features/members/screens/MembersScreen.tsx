@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CompanyHeaderCard } from '../../../providers/active-company/CompanyHeaderCard';
 import { useActiveCompany } from '../../../providers/active-company/useActiveCompany';
-import { useCompanyPicker } from '../../../providers/active-company/useCompanyPicker';
 import { Button } from '../../../shared/ui/Button';
-import { CompanyPill } from '../../../shared/ui/CompanyPill';
-import { HeaderCard } from '../../../shared/ui/HeaderCard';
 import { QueryState } from '../../../shared/ui/QueryState';
 import { Screen } from '../../../shared/ui/Screen';
 import { Sheet } from '../../../shared/ui/Sheet';
@@ -17,8 +15,7 @@ import { MemberList } from '../components/MemberList';
 
 export function MembersScreen(): ReactElement {
   const { t } = useTranslation(['members', 'common']);
-  const { id: companyId, name } = useActiveCompany();
-  const { openCompanyPicker } = useCompanyPicker();
+  const { id: companyId } = useActiveCompany();
   const query = useMembersAndInvites(companyId);
   const refreshProps = usePullToRefresh(query.refetch);
   const [isInviting, setIsInviting] = useState(false);
@@ -26,10 +23,10 @@ export function MembersScreen(): ReactElement {
 
   return (
     <Screen {...refreshProps}>
-      <HeaderCard title={t('common:tabs.members')} accessory={<CompanyPill name={name} onPress={openCompanyPicker} />}>
+      <CompanyHeaderCard title={t('common:tabs.members')}>
         <Text color="secondary">{t('introduction')}</Text>
         <Button icon="person-add" label={t('invite.action')} onPress={() => setIsInviting(true)} />
-      </HeaderCard>
+      </CompanyHeaderCard>
       <QueryState query={query}>
         {({ members, invites }) => (
           <>

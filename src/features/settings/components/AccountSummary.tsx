@@ -13,7 +13,7 @@ export function AccountSummary({ user }: { user: Schemas['User'] }): ReactElemen
     <View className="flex-row items-center gap-3">
       <Avatar name={user.email} tone="tint" size={52} />
       <View className="flex-1 gap-0.5">
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <Text variant="caption">{t(`signedInWith.${user.authProvider}`)}</Text>
