@@ -5,6 +5,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const UNIQUE_VIOLATION = '23505';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -19,7 +21,10 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A machine that loses power closes no connection. With the defaults, its peer would wait, and keep locks, for 2 hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without both listeners, a lost connection raises an uncaught exception. The affected query rejects by itself.
   pool.on('error', () => {});
@@ -28,7 +33,22 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle(pool, { casing: 'snake_case' });
+  const options = { casing: 'snake_case' } as const;
+  const db = drizzle(pool, options);
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+  // On a pool, Drizzle never releases a client whose BEGIN fails, so each database restart could shrink the pool for good.
+  db.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase = databasesByClient.get(client) ?? drizzle(client, options);
+      databasesByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** Returns the row of a statement that always yields one, such as INSERT ... RETURNING. */

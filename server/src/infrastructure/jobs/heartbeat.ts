@@ -21,3 +21,17 @@ export async function unlockAbandonedJobs(db: Database): Promise<void> {
     where locked_at < ${SILENCE_START} and locked_by not in (select pool_id from ${jobPoolHeartbeats})
     having count(*) > 0`);
 }
+
+/**
+ * Releases the jobs that `poolId` locked over 60 s ago and is not running. When a connection breaks between the lock's
+ * commit and its response, the pool never learns of the job, and its heartbeat would keep that job and its queue locked.
+ */
+export async function unlockUnstartedJobs(db: Database, poolId: string, runningJobIds: string[]): Promise<void> {
+  await db.execute(sql`
+    with unlocked_jobs as (
+      update graphile_worker._private_jobs set locked_by = null, locked_at = null
+      where locked_by = ${poolId} and locked_at < ${SILENCE_START} and id <> all(${sql.param(runningJobIds)}::bigint[])
+      returning job_queue_id)
+    update graphile_worker._private_job_queues set locked_by = null, locked_at = null
+    where locked_by = ${poolId} and id in (select job_queue_id from unlocked_jobs)`);
+}

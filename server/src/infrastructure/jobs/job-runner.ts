@@ -4,7 +4,7 @@ import { Logger as WorkerLogger, parseCronItems, run, type WorkerEvents } from '
 import type { Logger } from 'pino';
 import type { Config } from '../config/config.js';
 import { createDatabase, createPool, type Database } from '../database/database.js';
-import { recordHeartbeat, unlockAbandonedJobs } from './heartbeat.js';
+import { recordHeartbeat, unlockAbandonedJobs, unlockUnstartedJobs } from './heartbeat.js';
 import type { JobHandler } from './job.js';
 import { nudgeWorkersAfterJobs } from './named-queues.js';
 import { createTaskList } from './task-list.js';
@@ -27,20 +27,31 @@ interface PoolOptions {
   stopSignal: AbortSignal;
 }
 
-function startHeartbeat(db: Database, poolId: string, logger: Logger): NodeJS.Timeout {
-  return setInterval(() => {
+function startHeartbeat(db: Database, events: WorkerEvents, poolId: string, logger: Logger): NodeJS.Timeout {
+  const runningJobIds = new Set<string>();
+  events.on('job:start', ({ job }) => runningJobIds.add(job.id));
+  events.on('job:complete', ({ job }) => runningJobIds.delete(job.id));
+
+  function sendHeartbeat(): void {
     recordHeartbeat(db, poolId)
       .then(() => unlockAbandonedJobs(db))
+      .then(() => unlockUnstartedJobs(db, poolId, [...runningJobIds]))
       .catch((err: unknown) => logger.warn({ err }, 'job heartbeat failed'));
-  }, HEARTBEAT_INTERVAL_MS);
+  }
+  // Pools that are replaced more often than the interval must still release abandoned jobs.
+  sendHeartbeat();
+  return setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
 }
 
 /** Runs one graphile-worker pool until `stopSignal` aborts or the pool fails. */
 async function runPool({ db, handlers, concurrency, logger, stopSignal }: PoolOptions): Promise<void> {
   const events = new EventEmitter() as WorkerEvents;
   let heartbeatTimer: NodeJS.Timeout | undefined;
-  events.once('pool:create', ({ workerPool }) => (heartbeatTimer = startHeartbeat(db, workerPool.id, logger)));
-  events.once('pool:create', ({ workerPool }) => nudgeWorkersAfterJobs(events, workerPool));
+  events.once('pool:create', ({ workerPool }) => {
+    logger.info({ poolId: workerPool.id }, 'job pool started');
+    heartbeatTimer = startHeartbeat(db, events, workerPool.id, logger);
+    nudgeWorkersAfterJobs(events, workerPool);
+  });
   const poolEnd = new AbortController();
   const endSignal = AbortSignal.any([stopSignal, poolEnd.signal]);
   // After either event a finished job can stay locked. It is released once this pool's heartbeat has stopped.

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { startTestServer } from '../../../testing/test-server.js';
-import { recordHeartbeat, unlockAbandonedJobs } from './heartbeat.js';
+import { recordHeartbeat, unlockAbandonedJobs, unlockUnstartedJobs } from './heartbeat.js';
 import { startJobRunner } from './job-runner.js';
 import { defineJob, enqueueJob, handleJob } from './job.js';
 
@@ -65,10 +65,10 @@ it('finishes the job in flight before it stops', async () => {
 
 describe('a job that a pool locked 61 s ago', () => {
   async function lockJob(poolId) {
-    await enqueueJob(db, exampleJob, { value: 1 });
-    await db.execute(
-      sql`update graphile_worker._private_jobs set locked_by = ${poolId}, locked_at = now() - interval '61 seconds'`,
-    );
+    await enqueueJob(db, exampleJob, { value: 1 }, { queueName: 'example' });
+    const lock = sql`locked_by = ${poolId}, locked_at = now() - interval '61 seconds'`;
+    await db.execute(sql`update graphile_worker._private_job_queues set ${lock}`);
+    return (await db.execute(sql`update graphile_worker._private_jobs set ${lock} returning id`)).rows[0].id;
   }
 
   it('is unlocked when that pool is silent', async () => {
@@ -84,6 +84,34 @@ describe('a job that a pool locked 61 s ago', () => {
     await recordHeartbeat(db, 'live-pool');
 
     await unlockAbandonedJobs(db);
+
+    expect(await listJobs()).toMatchObject([{ locked_by: 'live-pool' }]);
+  });
+
+  it('is resumed by a new pool without waiting for the heartbeat interval', async () => {
+    await lockJob('silent-pool');
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+
+    await new Promise((resolve) => startRunner(async () => resolve()));
+
+    await expect.poll(listJobs, WAIT_OPTIONS).toEqual([]);
+  });
+
+  it('runs again when that pool is alive but never started it', async () => {
+    await lockJob('live-pool');
+    await recordHeartbeat(db, 'live-pool');
+
+    await unlockUnstartedJobs(db, 'live-pool', []);
+
+    startRunner(async () => {});
+    await expect.poll(listJobs, WAIT_OPTIONS).toEqual([]);
+  });
+
+  it('stays locked while that pool runs it', async () => {
+    const jobId = await lockJob('live-pool');
+
+    await unlockUnstartedJobs(db, 'live-pool', [jobId]);
 
     expect(await listJobs()).toMatchObject([{ locked_by: 'live-pool' }]);
   });
