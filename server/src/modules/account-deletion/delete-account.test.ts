@@ -10,7 +10,9 @@ import {
 import { addMember, createCompany, createUser } from '../../../testing/factories.js';
 import { createInvoice } from '../../../testing/invoice-factories.js';
 import { startTestServer } from '../../../testing/test-server.js';
+import { getCompanyForUpdate } from '../companies/company-rows.js';
 import { companies } from '../companies/tables.js';
+import { invoices } from '../invoices/tables.js';
 
 const server = await startTestServer();
 
@@ -100,4 +102,21 @@ it('gives a later sign-in with the same address a new account', async () => {
   await deleteAccount(user);
 
   expect((await signInByEmail(server, user.email)).userId).toEqual(expect.not.stringContaining(user.id));
+});
+
+it('does not deadlock with a payment that the user is recording', async () => {
+  const company = await createCompany(server);
+  const user = await addMember(server, company, 'operator');
+  await createInvoice(server, company);
+  const isWaitingForLock = sql`datname = current_database() and wait_event_type = 'Lock'`;
+  let deletion;
+
+  await server.db.transaction(async (tx) => {
+    await getCompanyForUpdate(tx, company.id);
+    deletion = deleteAccount(user);
+    await expect.poll(() => server.db.$count(sql`pg_stat_activity`, isWaitingForLock), { timeout: 15_000 }).toBe(1);
+    await tx.update(invoices).set({ paymentStartedAt: new Date(), paymentStartedBy: user.id });
+  });
+
+  expect((await deletion).statusCode).toBe(204);
 });

@@ -20,8 +20,11 @@ async function lockOpenCompanies(tx: Transaction, userId: string): Promise<strin
 
 export function deleteAccount(db: Database, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
+    // Other transactions lock a company and then refer to the user, so the opposite order could deadlock.
+    await lockOpenCompanies(tx, userId);
     // This lock blocks new memberships, whose foreign key check needs a share lock on the row.
     await tx.select().from(users).where(eq(users.id, userId)).for('update');
+    // The user may have joined a company between the two locks.
     const openCompanyIds = await lockOpenCompanies(tx, userId);
 
     // Roles are read after the locks, because another owner may have changed them meanwhile.
