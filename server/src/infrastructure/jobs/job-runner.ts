@@ -55,8 +55,11 @@ async function runPool({ db, handlers, concurrency, logger, stopSignal }: PoolOp
   const poolEnd = new AbortController();
   const endSignal = AbortSignal.any([stopSignal, poolEnd.signal]);
   // After either event a finished job can stay locked. It is released once this pool's heartbeat has stopped.
-  events.once('pool:fatalError', () => poolEnd.abort());
-  events.once('worker:fatalError', () => poolEnd.abort());
+  const endPool = ({ error }: { error: unknown }): void => {
+    logger.warn({ err: error }, 'job result not saved, replacing the pool');
+    poolEnd.abort();
+  };
+  events.once('pool:fatalError', endPool).once('worker:fatalError', endPool);
 
   try {
     const runner = await run({
