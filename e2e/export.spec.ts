@@ -66,3 +66,21 @@ test('a closed company exports everything, including what was uncharged', async 
 
   expect(strFromU8(findFile(archive, '.xml'))).toContain('<cbc:ID>FA-2027-0014</cbc:ID>');
 });
+
+test('the account deletion flow exports everything of a closed company that is not the active one', async ({
+  page,
+}) => {
+  const closedCompany = await createCompany({ name: 'Ateliér Vŕba s.r.o.' });
+  const { owner } = closedCompany;
+  await sendKnownInvoice(closedCompany, { number: 'CLOSED-1' });
+  await owner.callApi('DELETE', `/companies/${closedCompany.id}`);
+  await addMember(await createCompany(), 'processor', owner);
+  await openAppAs(page, owner);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, /Ateliér Vŕba/);
+
+  const archive = await shareArchive(page);
+
+  expect(strFromU8(archive['invoices.csv'])).toContain('CLOSED-1');
+});

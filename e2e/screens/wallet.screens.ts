@@ -50,7 +50,7 @@ test('top-up', async ({ page, t, capture }) => {
 });
 
 test('claim', async ({ page, context, t, capture }) => {
-  const company = await createCompany({ balanceCents: 2_500_000, name: LONG_COMPANY_NAME });
+  const company = await createCompany({ balanceCents: 2_500_000_000, name: LONG_COMPANY_NAME });
   await sendKnownInvoice(company, { supplierName: LONG_SUPPLIER_NAME });
   await sendBankCredit({ variableSymbol: (await createTopUp(company, 5000)).variableSymbol, amountCents: 4550 });
   await company.owner.callApi('POST', `/topups/${(await createTopUp(company)).id}/cancel`);

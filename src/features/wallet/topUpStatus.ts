@@ -15,6 +15,11 @@ export const TOP_UP_STATUS_STYLES: Record<TopUpSummary['status'], { tone: Tone; 
   expired: { tone: 'neutral', icon: 'hourglass-outline' },
 };
 
+/** A top-up whose payment is reported as sent offers no way to pay, so that it is not paid twice. */
+export function isTopUpPayable({ status, claim }: TopUpSummary): boolean {
+  return status === 'awaiting' && claim?.status !== 'open';
+}
+
 export function isTopUpInProgress({ status, claim }: TopUpSummary): boolean {
   return status === 'awaiting' || claim?.status === 'open';
 }

@@ -8,11 +8,16 @@ function splitCents(amountCents: number): { units: string; fraction: string } {
   return { units: digits.slice(0, -2), fraction: digits.slice(-2) };
 }
 
+/** Formats 10000 as "10 000". */
+export function formatInteger(value: number | string): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
+}
+
 /** Formats 124050 as "1 240,50 €" in every language. Other currencies show their ISO code; null shows none. */
 export function formatMoney(amountCents: number, currency: string | null = 'EUR'): string {
   const { units, fraction } = splitCents(amountCents);
   const sign = amountCents < 0 ? MINUS_SIGN : '';
-  const amount = `${sign}${units.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE)},${fraction}`;
+  const amount = `${sign}${formatInteger(units)},${fraction}`;
   return currency === null ? amount : `${amount}${NO_BREAK_SPACE}${currency === 'EUR' ? '€' : currency}`;
 }
 

@@ -7,47 +7,15 @@ import type { Schemas } from '../../../shared/api/schemas';
 import { getErrorMessage } from '../../../shared/format/errorMessage';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
-import { Text } from '../../../shared/ui/Text';
 import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
 import { useAnnouncement } from '../../../shared/ui/useAnnouncement';
 import { useArchiveExport } from '../hooks/useArchiveExport';
+import { ExportProgress } from './ExportProgress';
 
 interface ExportActionsProps {
   companyId: string;
   queryString: string;
   summary: Schemas['ExportSummary'] | undefined;
-}
-
-function ExportProgress({ percent, onCancel }: { percent: number; onCancel: () => void }): ReactElement {
-  const { t } = useTranslation(['export', 'common']);
-  useAnnouncement(t('progress.title'));
-
-  return (
-    <View className="min-h-14 flex-row items-center gap-4">
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('progress.title')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="flex-1 gap-2"
-      >
-        <View className="flex-row justify-between gap-2">
-          <Text variant="label" className="shrink">
-            {t('progress.title')}
-          </Text>
-          <Text variant="label" color="secondary" isTabular>
-            {t('progress.percent', { percent })}
-          </Text>
-        </View>
-        <View className="h-2 overflow-hidden rounded-full bg-skeleton">
-          <View className="h-2 min-w-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
-        </View>
-      </View>
-      <Button variant="outline" label={t('common:actions.cancel')} onPress={onCancel} />
-    </View>
-  );
 }
 
 export function ExportActions({ companyId, queryString, summary }: ExportActionsProps): ReactElement {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useCompanySelection } from '../../../providers/active-company/useActiveCompany';
 import type { Schemas } from '../../../shared/api/schemas';
 import { formatDate } from '../../../shared/format/dates';
+import { formatInteger } from '../../../shared/format/money';
 import { Banner } from '../../../shared/ui/Banner';
 import { Card } from '../../../shared/ui/Card';
 import { IconTile } from '../../../shared/ui/IconTile';
@@ -36,7 +37,7 @@ export function ExportSummaryCard({ companyId, period, summary }: ExportSummaryC
   const { activeCompany } = useCompanySelection();
   const { invoiceCount, unchargedCount } = summary;
   const isEverything = period.type === 'everything';
-  const countText = t('invoiceCount', { count: invoiceCount });
+  const countText = t('invoiceCount', { count: invoiceCount, countText: formatInteger(invoiceCount) });
   // The issue date of an uncharged invoice is withheld, so it is unknown whether it belongs to the period.
   const unchargedKey = !isEverything && period.dateField === 'issueDate' ? 'possiblyOmitted' : 'omitted';
   const canTopUp = activeCompany?.id === companyId && activeCompany.permissions.canTopUp;

@@ -33,9 +33,9 @@ function getExportQueries() {
 }
 
 it('gives the count and the uncharged invoices before any download', async () => {
-  await renderExport({ invoiceCount: 12, unchargedCount: 2 });
+  await renderExport({ invoiceCount: 1200, unchargedCount: 2 });
 
-  expect(screen.getByText('12 invoices')).toBeOnTheScreen();
+  expect(screen.getByText('1 200 invoices')).toBeOnTheScreen();
   expect(screen.getByText('2 invoices are left out')).toBeOnTheScreen();
   expect(getExportQueries()).toEqual([]);
 });

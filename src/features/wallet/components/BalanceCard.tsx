@@ -8,6 +8,7 @@ import { getWalletQuery } from '../../../shared/api/sharedQueries';
 import { formatMoney } from '../../../shared/format/money';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
+import { formatCoverage } from '../walletText';
 
 /** The offset of the icon's centre from the card's top and right edges. */
 const ICON_CENTER_OFFSET = 36;
@@ -16,6 +17,12 @@ const RINGS = [
   { radius: 95, opacity: 0.3 },
   { radius: 130, opacity: 0.15 },
 ];
+
+/** Up to 999,99 € fits the narrowest phone in the largest size, and up to 9 999,99 € in the next one. */
+function getBalanceVariant(balanceCents: number): 'display' | 'amount' | 'title' {
+  if (balanceCents < 100_000) return 'display';
+  return balanceCents < 1_000_000 ? 'amount' : 'title';
+}
 
 function Rings(): ReactElement[] {
   return RINGS.map(({ radius, opacity }) => {
@@ -61,14 +68,14 @@ export function BalanceCard(): ReactElement {
         <Text variant="overline" color="inverse-caption">
           {t('balance.title')}
         </Text>
-        <Text variant="display" color="on-inverse" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={getBalanceVariant(balanceCents)} color="on-inverse" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(balanceCents)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-7 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
         <Figure label={t('balance.fee')} value={formatMoney(feeCents)} />
         {coveredInvoiceCount !== null && (
-          <Figure label={t('balance.coverage')} value={t('balance.invoiceCount', { count: coveredInvoiceCount })} />
+          <Figure label={t('balance.coverage')} value={formatCoverage(t, coveredInvoiceCount)} />
         )}
       </View>
     </View>

@@ -24,7 +24,7 @@ export function PaymentInstructions({ topUp }: { topUp: Schemas['TopUp'] }): Rea
 
   return (
     <>
-      {topUp.claim === null && <SlowTransferNotice createdAt={topUp.createdAt} />}
+      <SlowTransferNotice createdAt={topUp.createdAt} />
       <Card variant="panel" className="items-center gap-2.5 p-4">
         <StatusPill label={t('statuses.awaiting')} {...TOP_UP_STATUS_STYLES.awaiting} />
         <Text variant="amount">{formatMoney(amountCents)}</Text>

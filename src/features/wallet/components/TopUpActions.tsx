@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../shared/api/schemas';
 import { Button } from '../../../shared/ui/Button';
 import { useOpenBankApp } from '../hooks/useOpenBankApp';
-import { canReportPayment } from '../topUpStatus';
+import { canReportPayment, isTopUpPayable } from '../topUpStatus';
 
 interface TopUpActionsProps {
   topUp: Schemas['TopUp'];
@@ -18,7 +18,7 @@ export function TopUpActions({ topUp, canTopUp }: TopUpActionsProps): ReactEleme
 
   return (
     <>
-      {canTopUp && topUp.status === 'awaiting' ? (
+      {canTopUp && isTopUpPayable(topUp) ? (
         <Button
           size="large"
           label={t('payment.openBankApp')}

@@ -18,7 +18,7 @@ import { TOP_UP_STATUS_STYLES } from '../topUpStatus';
 
 const ICON_ENTRANCE = ZoomIn.duration(300);
 
-/** A top-up that needs no payment from this user: credited, cancelled, expired, or awaiting but view-only. */
+/** A top-up that needs no payment from this user: it has ended, its payment is reported, or the role is view-only. */
 export function TopUpOutcome({ topUp }: { topUp: Schemas['TopUp'] }): ReactElement {
   const { t } = useTranslation('wallet');
   const { status, amountCents, creditedCents, creditedAt } = topUp;

@@ -7,6 +7,7 @@ import { getWalletQuery } from '../../../shared/api/sharedQueries';
 import { formatMoney } from '../../../shared/format/money';
 import { Text } from '../../../shared/ui/Text';
 import { projectTopUp } from '../projectTopUp';
+import { formatCoverage } from '../walletText';
 
 interface TopUpPreviewProps {
   companyId: string;
@@ -42,7 +43,7 @@ export function TopUpPreview({ companyId, amountCents }: TopUpPreviewProps): Rea
       )}
       <PreviewLine label={t('amount.newBalance')} value={formatMoney(balanceCents)} />
       {coveredInvoiceCount !== null && (
-        <PreviewLine label={t('balance.coverage')} value={t('balance.invoiceCount', { count: coveredInvoiceCount })} />
+        <PreviewLine label={t('balance.coverage')} value={formatCoverage(t, coveredInvoiceCount)} />
       )}
     </View>
   );

@@ -22,6 +22,15 @@ it('reports the entered date and amount', async () => {
   expect(await screen.findByText(/Reported: 20,50\s€, sent on 8 Jan 2027/)).toBeOnTheScreen();
 });
 
+it('no longer offers to pay an awaiting top-up whose payment is reported', async () => {
+  await renderClaimForm();
+
+  await pressControl('Report payment');
+
+  expect(await screen.findByText('Looking for your payment')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open bank app' })).toBeNull();
+});
+
 it.each([
   ['cancelled', /Cancelled/],
   ['expired', /Expired/],

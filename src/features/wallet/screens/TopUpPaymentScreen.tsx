@@ -15,6 +15,7 @@ import { PaymentInstructions } from '../components/PaymentInstructions';
 import { TopUpActions } from '../components/TopUpActions';
 import { TopUpOutcome } from '../components/TopUpOutcome';
 import { useTopUp } from '../hooks/useTopUp';
+import { isTopUpPayable } from '../topUpStatus';
 
 function PaymentSkeleton(): ReactElement {
   const { t } = useTranslation();
@@ -35,8 +36,9 @@ export function TopUpPaymentScreen({ route }: RootScreenProps<'TopUpPayment'>): 
   const { id: companyId, name, permissions } = useActiveCompany();
   const query = useTopUp(companyId, route.params.topUpId);
   const refreshProps = useCompanyRefresh(companyId);
-  const isPayable = permissions.canTopUp && query.data?.status === 'awaiting';
-  const cancelButton = query.data && isPayable && <CancelTopUpButton topUp={query.data} />;
+  const cancelButton = permissions.canTopUp && query.data?.status === 'awaiting' && (
+    <CancelTopUpButton topUp={query.data} />
+  );
 
   return (
     <Screen
@@ -48,7 +50,11 @@ export function TopUpPaymentScreen({ route }: RootScreenProps<'TopUpPayment'>): 
         {(topUp) => (
           <>
             {topUp.claim && <ClaimStatus claim={topUp.claim} />}
-            {isPayable ? <PaymentInstructions topUp={topUp} /> : <TopUpOutcome topUp={topUp} />}
+            {permissions.canTopUp && isTopUpPayable(topUp) ? (
+              <PaymentInstructions topUp={topUp} />
+            ) : (
+              <TopUpOutcome topUp={topUp} />
+            )}
           </>
         )}
       </QueryState>
