@@ -41,12 +41,22 @@ function getRetryAfterMs(retryAfter: string, now: Date): number {
   return Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : clamp(delayMs, MIN_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS);
 }
 
+/** With a Content-Length, copies each chunk as it arrives, since joining 50 MB at the end would block the event loop. */
 async function readBody({ headers, body }: Dispatcher.ResponseData): Promise<Uint8Array> {
-  if (Number(headers['content-length']) > MAX_RESPONSE_BYTES) {
+  const declaredBytes = Number(headers['content-length']);
+  if (declaredBytes > MAX_RESPONSE_BYTES) {
     await body.dump({ limit: 1 });
     throw new errors.ResponseExceededMaxSizeError();
   }
-  return body.bytes();
+  if (Number.isNaN(declaredBytes)) return body.bytes();
+
+  const bytes = new Uint8Array(declaredBytes);
+  let offset = 0;
+  for await (const chunk of body as AsyncIterable<Buffer>) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 export function createHttpClient(limiter: RequestLimiter, clock: Clock, timeoutMs: number): SendRequest {

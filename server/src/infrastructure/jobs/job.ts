@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Queryable } from '../database/database.js';
+import { cacheStatement, type Queryable } from '../database/database.js';
 
 /** A lower number runs first. */
 const JOB_PRIORITIES = { push: 0, fetch: 1, acknowledgement: 2, default: 3 };
@@ -74,6 +74,18 @@ export function scheduleJob(
   };
 }
 
+const getEnqueueStatement = cacheStatement((db) => {
+  const { placeholder } = sql;
+  const addedJob = sql`graphile_worker.add_job(
+    ${placeholder('name')}, ${placeholder('payload')}::json, queue_name => ${placeholder('queueName')},
+    job_key => ${placeholder('jobKey')}, job_key_mode => ${placeholder('jobKeyMode')},
+    priority => ${placeholder('priority')}, run_at => now() + make_interval(secs => ${placeholder('delaySeconds')}))`;
+  return db
+    .select({ id: sql`id` })
+    .from(addedJob)
+    .prepare('enqueue_job');
+});
+
 /** With a transaction as `db`, the job exists only if that transaction commits. */
 export async function enqueueJob<Payload>(
   db: Queryable,
@@ -81,10 +93,13 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   { jobKey, jobKeyMode = 'replace', queueName, delayMs = 0, priority = job.priority }: EnqueueOptions = {},
 ): Promise<void> {
-  await db.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      queue_name => ${queueName ?? null}, job_key => ${jobKey ?? null}, job_key_mode => ${jobKeyMode},
-      priority => ${JOB_PRIORITIES[priority]}, run_at => now() + make_interval(secs => ${delayMs / 1000})
-    )`);
+  await getEnqueueStatement(db).execute({
+    name: job.name,
+    payload: JSON.stringify(payload),
+    queueName: queueName ?? null,
+    jobKey: jobKey ?? null,
+    jobKeyMode,
+    priority: JOB_PRIORITIES[priority],
+    delaySeconds: delayMs / 1000,
+  });
 }

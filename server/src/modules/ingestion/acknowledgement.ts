@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { ThrottledError } from '../../adapters/access-point/access-point.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { Queryable } from '../../infrastructure/database/database.js';
+import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
 import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
 import { describeError } from '../../infrastructure/logger.js';
 import { enqueueFetch, receiverSchema, type Receiver } from '../companies/jobs.js';
-import { getNextAttemptTime, matchDeliveries } from './open-deliveries.js';
+import { deleteDeliveries, getNextAttemptTime } from './open-deliveries.js';
 import { openDeliveries, type OpenDeliveryRow } from './tables.js';
 
 const BATCH_SIZE = 20;
@@ -25,9 +25,9 @@ export function enqueueAcknowledgement(db: Queryable, { companyId, peppolId }: R
  * Marks a batch as failed before its requests are sent. After a crash or a lost response the documents are then
  * fetched again, since a repeated acknowledgement could hit a new document with the same documentId and lose it.
  */
-function takeStoredDeliveries(db: Queryable, companyId: string): Promise<OpenDeliveryRow[]> {
+const getTakeBatchStatement = cacheStatement((db) => {
   const { documentId, status } = openDeliveries;
-  const isOfCompany = eq(openDeliveries.companyId, companyId);
+  const isOfCompany = eq(openDeliveries.companyId, sql.placeholder('companyId'));
   const batchIds = db
     .select({ documentId })
     .from(openDeliveries)
@@ -37,8 +37,9 @@ function takeStoredDeliveries(db: Queryable, companyId: string): Promise<OpenDel
     .update(openDeliveries)
     .set({ status: 'failed', nextAttemptAt: null })
     .where(and(isOfCompany, sql`${documentId} = any(array(${batchIds}))`))
-    .returning();
-}
+    .returning()
+    .prepare('take_stored_deliveries');
+});
 
 async function handleFailure(
   { db, clock, logger }: Dependencies,
@@ -46,7 +47,10 @@ async function handleFailure(
   delivery: OpenDeliveryRow,
   err: unknown,
 ): Promise<void> {
-  const isDelivery = matchDeliveries(delivery.companyId, [delivery.documentId]);
+  const isDelivery = and(
+    eq(openDeliveries.companyId, delivery.companyId),
+    eq(openDeliveries.documentId, delivery.documentId),
+  );
   if (err instanceof ThrottledError) {
     await db.update(openDeliveries).set({ status: 'stored' }).where(isDelivery);
     return enqueueAcknowledgement(db, receiver, err.retryAfterMs);
@@ -63,7 +67,7 @@ async function handleFailure(
 
 export async function acknowledgeDocuments(dependencies: Dependencies, receiver: Receiver): Promise<void> {
   const { db, accessPoint } = dependencies;
-  const deliveries = await takeStoredDeliveries(db, receiver.companyId);
+  const deliveries = await getTakeBatchStatement(db).execute(receiver);
   if (deliveries.length === BATCH_SIZE) await enqueueAcknowledgement(db, receiver);
 
   const acknowledgedIds: string[] = [];
@@ -76,6 +80,6 @@ export async function acknowledgeDocuments(dependencies: Dependencies, receiver:
       ),
     ),
   );
-  await db.delete(openDeliveries).where(matchDeliveries(receiver.companyId, acknowledgedIds));
+  await deleteDeliveries(db, receiver.companyId, acknowledgedIds);
   for (const [delivery, error] of failures) await handleFailure(dependencies, receiver, delivery, error);
 }

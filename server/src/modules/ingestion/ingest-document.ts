@@ -56,7 +56,7 @@ async function storeDocument(dependencies: Dependencies, incoming: IncomingDocum
       await chargePendingFees(tx, clock, companyId);
       await enqueueInvoicePush(tx, insertedId);
     }
-    await saveDeliveryState(tx, receivedAt, incoming, { status: 'stored' });
+    await saveDeliveryState(tx, receivedAt, incoming, { status: 'stored', processingFailureCount: 0 });
     await enqueueAcknowledgement(tx, incoming);
     return insertedId;
   });

@@ -1,6 +1,6 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { DocumentMetadata } from '../../adapters/access-point/access-point.js';
-import type { Queryable } from '../../infrastructure/database/database.js';
+import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
 import { describeError } from '../../infrastructure/logger.js';
 import type { Receiver } from '../companies/jobs.js';
 import { openDeliveries, type OpenDeliveryRow } from './tables.js';
@@ -12,8 +12,20 @@ export type IncomingDocument = Receiver & DocumentMetadata & { openDelivery?: Op
 
 type DeliveryState = Pick<OpenDeliveryRow, 'status'> & Partial<OpenDeliveryRow>;
 
-export function matchDeliveries(companyId: string, documentIds: string[]): SQL | undefined {
-  return and(eq(openDeliveries.companyId, companyId), inArray(openDeliveries.documentId, documentIds));
+const getDeleteStatement = cacheStatement((db) =>
+  db
+    .delete(openDeliveries)
+    .where(
+      and(
+        eq(openDeliveries.companyId, sql.placeholder('companyId')),
+        sql`${openDeliveries.documentId} = any(${sql.placeholder('documentIds')})`,
+      ),
+    )
+    .prepare('delete_open_deliveries'),
+);
+
+export async function deleteDeliveries(db: Queryable, companyId: string, documentIds: string[]): Promise<void> {
+  if (documentIds.length > 0) await getDeleteStatement(db).execute({ companyId, documentIds });
 }
 
 /** The delay doubles with each failure. A document is never given up. */
@@ -21,17 +33,43 @@ export function getNextAttemptTime(now: Date, earlierFailureCount: number): Date
   return new Date(now.getTime() + Math.min(FIRST_RETRY_DELAY_MS * 2 ** earlierFailureCount, MAX_RETRY_DELAY_MS));
 }
 
+const getSaveStatement = cacheStatement((db) => {
+  const { placeholder } = sql;
+  const state = {
+    status: sql`${placeholder('status')}`,
+    failureCount: sql`${placeholder('failureCount')}`,
+    processingFailureCount: sql`${placeholder('processingFailureCount')}`,
+    nextAttemptAt: sql`${placeholder('nextAttemptAt')}`,
+    lastError: sql`${placeholder('lastError')}`,
+  };
+  return db
+    .insert(openDeliveries)
+    .values({
+      companyId: placeholder('companyId'),
+      documentId: placeholder('documentId'),
+      senderPeppolId: placeholder('senderPeppolId'),
+      createdAt: placeholder('createdAt'),
+      ...state,
+    })
+    .onConflictDoUpdate({ target: [openDeliveries.companyId, openDeliveries.documentId], set: state })
+    .prepare('save_open_delivery');
+});
+
+/** The columns that `state` omits keep their values. */
 export async function saveDeliveryState(
   db: Queryable,
   now: Date,
   document: IncomingDocument,
   state: DeliveryState,
 ): Promise<void> {
-  const { companyId, documentId, senderPeppolId } = document;
-  await db
-    .insert(openDeliveries)
-    .values({ companyId, documentId, senderPeppolId, createdAt: now, ...state })
-    .onConflictDoUpdate({ target: [openDeliveries.companyId, openDeliveries.documentId], set: state });
+  const initialState = {
+    failureCount: 0,
+    processingFailureCount: 0,
+    nextAttemptAt: null,
+    lastError: null,
+    createdAt: now,
+  };
+  await getSaveStatement(db).execute({ ...initialState, ...document.openDelivery, ...document, ...state });
 }
 
 /** Returns the time of the next attempt. */

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
+import { cacheStatement } from '../../infrastructure/database/database.js';
 import type { Receiver } from '../companies/jobs.js';
-import { matchDeliveries, type IncomingDocument } from './open-deliveries.js';
+import { deleteDeliveries, type IncomingDocument } from './open-deliveries.js';
 import { openDeliveries } from './tables.js';
 
 const BATCH_SIZE = 20;
@@ -14,12 +15,20 @@ export interface DocumentSelection {
   retryTimes: Date[];
 }
 
+const getDeliveriesStatement = cacheStatement((db) =>
+  db
+    .select()
+    .from(openDeliveries)
+    .where(eq(openDeliveries.companyId, sql.placeholder('companyId')))
+    .prepare('select_open_deliveries'),
+);
+
 /** Selects the oldest documents to fetch now, and forgets the open deliveries that are no longer listed. */
 export async function selectDocuments(
   { db, clock, accessPoint }: Dependencies,
   receiver: Receiver,
 ): Promise<DocumentSelection> {
-  const rows = await db.select().from(openDeliveries).where(eq(openDeliveries.companyId, receiver.companyId));
+  const rows = await getDeliveriesStatement(db).execute(receiver);
   const deliveriesById = new Map(rows.map((row) => [row.documentId, row]));
   const listedIds = new Set<string>();
   const selection: DocumentSelection = { dueDocuments: [], hasBacklog: false, retryTimes: [] };
@@ -42,6 +51,6 @@ export async function selectDocuments(
   }
 
   const unlistedIds = [...deliveriesById.keys()].filter((documentId) => !listedIds.has(documentId));
-  if (unlistedIds.length > 0) await db.delete(openDeliveries).where(matchDeliveries(receiver.companyId, unlistedIds));
+  await deleteDeliveries(db, receiver.companyId, unlistedIds);
   return selection;
 }
