@@ -40,7 +40,7 @@ function applyEdit(root: EditableElement, path: string, value: string | null): v
   const [elementPath = '', attributeName] = path.split('/@');
   const element = elementPath.split('/').reduce(findOrCreateChild, root);
   if (attributeName) {
-    // Elements without attributes share one map.
+    // Elements with the same start tag share one map.
     element.attributes = new Map(element.attributes);
     if (value === null) element.attributes.delete(attributeName);
     else element.attributes.set(attributeName, value);
@@ -58,6 +58,7 @@ function findOrCreateChild(parent: EditableElement, step: string): EditableEleme
   if (existingChild) return existingChild;
   const namespaceUri = prefix === 'cac' ? UBL_NAMESPACES.cac : UBL_NAMESPACES.cbc;
   const child: EditableElement = { name, namespaceUri, attributes: new Map(), text: '', children: [], parent };
-  parent.children.push(child);
+  // Elements without children share one array.
+  parent.children = [...parent.children, child];
   return child;
 }

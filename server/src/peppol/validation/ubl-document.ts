@@ -1,12 +1,11 @@
 import { UBL_NAMESPACES } from '../xml/ubl-namespaces.js';
 import type { XmlElement } from '../xml/xml-element.js';
-import { matchesStep, parseSteps, type Step } from '../xml/xml-path.js';
+import { matchesStep, parseStep, type Step } from '../xml/xml-path.js';
 
 interface DocumentPath {
-  /** A path is matched from its last step upwards. */
-  readonly reversedSteps: readonly Step[];
-  readonly lastName: string;
-  readonly isAnchored: boolean;
+  /** '' for the root element; undefined if `lastStep` may be at any depth. */
+  readonly parentPath: string | undefined;
+  readonly lastStep: Step;
 }
 
 const NO_ELEMENTS: readonly XmlElement[] = [];
@@ -37,12 +36,15 @@ export class UblDocument {
 
   /** A `path` with a leading slash starts below the root element. Any other matches at every depth. */
   findAll(path: string): readonly XmlElement[] {
-    const parsedPath = parsePath(path);
-    const namedElements = this.elementsByName.get(parsedPath.lastName);
+    const { parentPath, lastStep } = parsePath(path);
+    const namedElements = this.elementsByName.get(lastStep.name);
     if (!namedElements) return NO_ELEMENTS;
     let matches = this.matchesByPath.get(path);
     if (!matches) {
-      matches = namedElements.filter((element) => this.matchesPath(element, parsedPath));
+      matches =
+        parentPath === undefined
+          ? namedElements.filter((element) => matchesStep(element, lastStep))
+          : this.findChildren(parentPath, lastStep);
       this.matchesByPath.set(path, matches);
     }
     return matches;
@@ -61,13 +63,12 @@ export class UblDocument {
     return this.attributeCounts.get(name) ?? 0;
   }
 
-  private matchesPath(element: XmlElement, { reversedSteps, isAnchored }: DocumentPath): boolean {
-    let current: XmlElement | undefined = element;
-    for (const step of reversedSteps) {
-      if (!current || !matchesStep(current, step)) return false;
-      current = current.parent;
+  private findChildren(parentPath: string, step: Step): XmlElement[] {
+    const matches: XmlElement[] = [];
+    for (const { children } of parentPath === '' ? [this.root] : this.findAll(parentPath)) {
+      for (const child of children) if (matchesStep(child, step)) matches.push(child);
     }
-    return !isAnchored || current === this.root;
+    return matches;
   }
 
   private indexElement(element: XmlElement): void {
@@ -87,9 +88,9 @@ export class UblDocument {
 function parsePath(path: string): DocumentPath {
   let parsedPath = parsedPaths.get(path);
   if (!parsedPath) {
-    const isAnchored = path.startsWith('/');
-    const reversedSteps = parseSteps(isAnchored ? path.slice(1) : path, UBL_NAMESPACES).reverse();
-    parsedPath = { reversedSteps, lastName: reversedSteps[0]?.name ?? '', isAnchored };
+    const slashIndex = path.lastIndexOf('/');
+    const parentPath = slashIndex === -1 ? undefined : path.slice(0, slashIndex);
+    parsedPath = { parentPath, lastStep: parseStep(path.slice(slashIndex + 1), UBL_NAMESPACES) };
     parsedPaths.set(path, parsedPath);
   }
   return parsedPath;

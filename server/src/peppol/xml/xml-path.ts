@@ -6,16 +6,20 @@ export interface Step {
   readonly namespaceUri: string;
 }
 
-/** Splits a path such as `cac:Party/cbc:EndpointID`, and resolves its prefixes with `namespaceUris`. */
-export function parseSteps(path: string, namespaceUris: Readonly<Record<string, string>>): Step[] {
-  return path.split('/').map((step) => {
-    const colonIndex = step.indexOf(':');
-    const namespaceUri = namespaceUris[step.slice(0, Math.max(colonIndex, 0))];
-    if (namespaceUri === undefined) throw new Error(`namespaceUris has no entry for the prefix of step "${step}"`);
-    return { name: internString(step.slice(colonIndex + 1)), namespaceUri: internString(namespaceUri) };
-  });
+/** Resolves the prefix of a step such as `cac:Party` with `namespaceUris`. */
+export function parseStep(step: string, namespaceUris: Readonly<Record<string, string>>): Step {
+  const { prefix, name } = splitQualifiedName(step);
+  const namespaceUri = namespaceUris[prefix];
+  if (namespaceUri === undefined) throw new Error(`namespaceUris has no entry for the prefix of step "${step}"`);
+  return { name: internString(name), namespaceUri: internString(namespaceUri) };
 }
 
 export function matchesStep(element: XmlElement, step: Step): boolean {
   return element.name === step.name && element.namespaceUri === step.namespaceUri;
+}
+
+/** The prefix of a name without a colon is ''. */
+export function splitQualifiedName(qualifiedName: string): { prefix: string; name: string } {
+  const colonIndex = qualifiedName.indexOf(':');
+  return { prefix: qualifiedName.slice(0, Math.max(colonIndex, 0)), name: qualifiedName.slice(colonIndex + 1) };
 }

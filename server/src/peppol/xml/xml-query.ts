@@ -1,5 +1,5 @@
 import type { XmlElement } from './xml-element.js';
-import { matchesStep, parseSteps, type Step } from './xml-path.js';
+import { matchesStep, parseStep, type Step } from './xml-path.js';
 
 const MAX_SCANNED_CHILD_COUNT = 64;
 const childIndexes = new WeakMap<XmlElement, Map<string, XmlElement[]>>();
@@ -20,7 +20,7 @@ export function createXmlQuery(namespaceUris: Readonly<Record<string, string>>):
   function getSteps(path: string): Step[] {
     let steps = stepsByPath.get(path);
     if (!steps) {
-      steps = parseSteps(path, namespaceUris);
+      steps = path.split('/').map((step) => parseStep(step, namespaceUris));
       stepsByPath.set(path, steps);
     }
     return steps;
