@@ -7,11 +7,18 @@ const TASK_TIMEOUT_MS = 30_000;
 const MAX_SMALL_INPUT_BYTES = 128 * 1024;
 const MAX_MEDIUM_INPUT_BYTES = 4 * 1024 * 1024;
 const MEDIUM_IDLE_TIMEOUT_MS = 60_000;
+/** Far above what a small document needs. With its default limits, V8 collects late and a busy thread doubles in size. */
+const SMALL_POOL_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 12 };
 
 /** Runs each operation in a worker thread. Each input size has its own pool, so no document waits for a far larger one. */
 export function createWorkerDocumentProcessor(taskTimeoutMs = TASK_TIMEOUT_MS): DocumentProcessor {
   const threadCount = Math.max(2, Math.floor(availableParallelism() / 2));
-  const smallPool = createWorkerPool({ threadCount, idleTimeoutMs: Infinity, taskTimeoutMs });
+  const smallPool = createWorkerPool({
+    threadCount,
+    idleTimeoutMs: Infinity,
+    taskTimeoutMs,
+    resourceLimits: SMALL_POOL_LIMITS,
+  });
   const mediumPool = createWorkerPool({ threadCount, idleTimeoutMs: MEDIUM_IDLE_TIMEOUT_MS, taskTimeoutMs });
   // WebAssembly memory never shrinks, so the thread that parsed a large document ends as soon as it is idle.
   const largePool = createWorkerPool({ threadCount: 1, idleTimeoutMs: 0, taskTimeoutMs });

@@ -1,3 +1,4 @@
+import type { ResourceLimits } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { DocumentProcessingError } from './document-processor.js';
@@ -9,6 +10,7 @@ interface WorkerPoolOptions {
   threadCount: number;
   idleTimeoutMs: number;
   taskTimeoutMs: number;
+  resourceLimits?: ResourceLimits;
 }
 
 export interface WorkerPool {
@@ -17,8 +19,18 @@ export interface WorkerPool {
 }
 
 /** Threads start on demand. A task that exceeds `taskTimeoutMs` has its thread terminated. */
-export function createWorkerPool({ threadCount, idleTimeoutMs, taskTimeoutMs }: WorkerPoolOptions): WorkerPool {
-  const piscina = new Piscina<Task, TaskResult>({ minThreads: 0, maxThreads: threadCount, idleTimeout: idleTimeoutMs });
+export function createWorkerPool({
+  threadCount,
+  idleTimeoutMs,
+  taskTimeoutMs,
+  resourceLimits,
+}: WorkerPoolOptions): WorkerPool {
+  const piscina = new Piscina<Task, TaskResult>({
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: idleTimeoutMs,
+    resourceLimits,
+  });
   // Tasks queue here instead of in Piscina, so that time spent waiting does not count towards their timeout.
   const limitConcurrency = pLimit(threadCount);
 

@@ -12,12 +12,12 @@ import type { Period } from './period.js';
 import { generateWalletCsv } from './wallet-csv.js';
 import type { ZipEntry } from './zip-stream.js';
 
-const LOAD_CONCURRENCY = 2;
+const PREFETCH_COUNT = 2;
 // Leaves room for the invoice number in a base name of 60 characters.
 const MAX_SUPPLIER_NAME_LENGTH = 24;
 
-/** Shared by all exports of the process, because they render PDFs on the threads that read arriving invoices. */
-const limitLoading = pLimit(LOAD_CONCURRENCY);
+/** All exports of the process together occupy one worker thread. The others stay free for arriving invoices. */
+const limitLoading = pLimit(1);
 
 interface ArchiveOptions {
   companyId: string;
@@ -61,7 +61,7 @@ export async function* generateArchiveEntries(
   const loadedInvoices = pMapIterable(
     readExportedInvoices(db, companyId, period),
     (invoice) => limitLoading(loadInvoiceFiles, dependencies, invoice),
-    { concurrency: LOAD_CONCURRENCY },
+    { concurrency: PREFETCH_COUNT },
   );
   for await (const loadedInvoice of loadedInvoices) {
     const { invoice, xml } = loadedInvoice;

@@ -1,5 +1,5 @@
-import { Version } from 'bysquare';
-import { encode, PaymentOptions } from 'bysquare/pay';
+import { PaymentOptions } from 'bysquare/pay';
+import { encodeDataModel } from './encode-data-model.js';
 
 // Field lengths of the PAY by square specification.
 const MAX_NAME_LENGTH = 70;
@@ -39,9 +39,7 @@ export function encodePayBySquare(payment: PayBySquarePayment): string {
     originatorsReferenceInformation: isReferenceTooLong ? undefined : toBankText(reference, MAX_REFERENCE_LENGTH),
     paymentNote: toBankText(note, MAX_NOTE_LENGTH),
   };
-  // Format 1.1.0 is the newest that every Slovak bank app reads. The library's IBAN check is off because its
-  // country table is shorter than that of ibantools, which has already accepted `iban`.
-  return encode({ payments: [order] }, { deburr: true, validate: false, version: Version['1.1.0'] });
+  return encodeDataModel({ payments: [order] });
 }
 
 function toBankText(text: string, maxLength: number): string {
