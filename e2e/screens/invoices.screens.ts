@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addMember, createCompany, openAppAs, sendInvoice } from '../support/factories';
+import { addMember, createCompany, createDic, createUser, openAppAs, sendInvoice } from '../support/factories';
 import {
   dragRow,
   getDateFromToday,
@@ -77,6 +77,22 @@ test('Inbox without rows', async ({ page, t, capture }) => {
   await capture('inbox-uncharged', { isFilled: true });
   await page.getByRole('radio', { name: t('invoices:inbox.filters.overdue') }).click();
   await capture('inbox-filter-empty');
+
+  await sendKnownInvoice(unfundedCompany, { number: 'FA-2027-0015' });
+  await page.getByTestId('push-banner').click();
+  await expect(page.getByText(t('invoices:uncharged.description'))).toBeVisible();
+  await capture('invoice-detail-uncharged');
+});
+
+test('Inbox of a company that is not registered yet', async ({ page, t, capture }) => {
+  const owner = await createUser();
+  const dic = createDic();
+  const details = { name: 'Ateliér Vŕba s.r.o.', ico: '52104873', dic, peppolId: `0245:${dic}` };
+  const { id } = await owner.callApi('POST', '/companies', details);
+  await owner.callApi('PUT', '/me/active-company', { companyId: id });
+  await openAppAs(page, owner);
+  await expect(page.getByText(t('invoices:inbox.pendingTitle'))).toBeVisible();
+  await capture('inbox-pending-registration');
 });
 
 test('Inbox while loading and after an error', async ({ page, t, capture }) => {

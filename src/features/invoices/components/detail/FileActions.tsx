@@ -7,7 +7,7 @@ import { useSaveXml, useShareInvoice } from '../../hooks/useInvoiceSharing';
 import type { InvoiceDetail } from '../../invoiceTypes';
 
 // Below this width the labels would leave no room for the invoice number.
-const MIN_WIDTH_FOR_LABELS = 360;
+const MIN_WIDTH_FOR_LABELS = 375;
 
 export function FileActions({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation('invoices');

@@ -1,5 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createInvoices, getInvoiceRow, renderInbox, swipeInvoice } from '../../../../testing/invoiceSteps';
+import {
+  createInvoices,
+  getInvoiceRow,
+  getPaidRequests,
+  renderInbox,
+  selectFilter,
+  swipeInvoice,
+} from '../../../../testing/invoiceSteps';
+import { advanceTime } from '../../../../testing/phoneEvents';
 import { InvoiceRowContent } from './InvoiceRowContent';
 
 // Records each render and still draws the real content.
@@ -17,6 +25,17 @@ describe('InvoiceRow', () => {
 
     expect(jest.mocked(InvoiceRowContent).mock.calls.map(([{ invoice }]) => invoice.id)).toEqual(['invoice-3']);
     expect(screen.getByText('30,00 €')).toBeOnTheScreen();
+  });
+
+  it('marks the swiped invoices when earlier swipes have removed rows from the Unpaid filter', async () => {
+    await renderInbox(createInvoices(20));
+    await selectFilter('Unpaid');
+
+    for (const invoiceId of ['invoice-1', 'invoice-2', 'invoice-5']) await swipeInvoice(invoiceId);
+    expect(screen.queryByText(/^FA-[125]$/)).toBeNull();
+    await advanceTime(5_050);
+
+    expect(getPaidRequests().map(({ params }) => params.invoiceId)).toEqual(['invoice-1', 'invoice-2', 'invoice-5']);
   });
 
   it('ignores a swipe that is released before the threshold', async () => {
