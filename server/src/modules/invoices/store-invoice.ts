@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import type { InspectedDocument } from '../../adapters/document-processor/document-processor.js';
-import type { Queryable, Transaction } from '../../infrastructure/database/database.js';
+import { cacheStatement, type Queryable, type Transaction } from '../../infrastructure/database/database.js';
 import { NotFoundError } from '../../infrastructure/http/api-error.js';
 import { createUnparseableInspection } from '../../peppol/ubl/inspection.js';
 import { createDocumentColumns, createKey, type DocumentColumns } from './document-columns.js';
@@ -38,6 +38,22 @@ function getDeliveryKey({ peppolMessageId, senderPeppolId, payloadSha256 }: Deli
   return createKey(peppolMessageId, senderPeppolId, payloadSha256);
 }
 
+const getPaymentGroupStatement = cacheStatement((db) =>
+  db
+    .select(paymentGroupColumns)
+    .from(invoices)
+    .where(
+      and(
+        eq(invoices.companyId, sql.placeholder('companyId')),
+        eq(invoices.duplicateKey, sql.placeholder('duplicateKey')),
+        eq(invoices.contentSha256, sql.placeholder('contentSha256')),
+        invoices.isPaymentTracked.getSQL(),
+      ),
+    )
+    .limit(1)
+    .prepare('select_payment_group'),
+);
+
 /** Returns the payment columns of an earlier identical copy. */
 async function findPaymentGroup(
   tx: Transaction,
@@ -45,18 +61,7 @@ async function findPaymentGroup(
   { isPaymentTracked, duplicateKey, contentSha256 }: DocumentColumns,
 ): Promise<Pick<InvoiceRow, keyof typeof paymentGroupColumns> | undefined> {
   if (!isPaymentTracked) return undefined;
-  const [paymentGroup] = await tx
-    .select(paymentGroupColumns)
-    .from(invoices)
-    .where(
-      and(
-        eq(invoices.companyId, companyId),
-        eq(invoices.duplicateKey, duplicateKey),
-        eq(invoices.contentSha256, contentSha256),
-        invoices.isPaymentTracked.getSQL(),
-      ),
-    )
-    .limit(1);
+  const [paymentGroup] = await getPaymentGroupStatement(tx).execute({ companyId, duplicateKey, contentSha256 });
   return paymentGroup;
 }
 
