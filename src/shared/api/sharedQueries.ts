@@ -1,4 +1,4 @@
-import type { DataTag, QueryFunction, QueryKey } from '@tanstack/react-query';
+import type { DataTag, QueryFunction, QueryKey, QueryMeta } from '@tanstack/react-query';
 import type { Api } from './createSessionClient';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './schemas';
@@ -6,6 +6,7 @@ import type { Schemas } from './schemas';
 export interface ResourceQuery<Data> {
   queryKey: DataTag<QueryKey, Data, Error>;
   queryFn: QueryFunction<Data>;
+  meta?: QueryMeta;
 }
 
 /** Returns the options of a query whose data is the response body of GET path. */
