@@ -1,7 +1,11 @@
-import { randomBytes, subtle, type webcrypto } from 'node:crypto';
+import { createCipheriv, createDecipheriv, randomBytes, type CipherGCM, type DecipherGCM } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 const FORMAT_VERSION = 1;
+const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH = 12;
+const TAG_LENGTH = 16;
+const SLICE_LENGTH = 1024 * 1024;
 
 export interface EncryptionKey {
   id: string;
@@ -25,33 +29,49 @@ function getKeyId(encrypted: Buffer): string {
   return encrypted.toString('ascii', 2, 2 + encrypted.readUInt8(1));
 }
 
-/** Encrypts with the first of `keys` and decrypts with any. Web Crypto keeps large files off the event loop. */
-export function createCipher(keys: readonly [EncryptionKey, ...EncryptionKey[]]): Cipher {
-  const activeKeyId = keys[0].id;
-  const header = Buffer.from([FORMAT_VERSION, activeKeyId.length, ...Buffer.from(activeKeyId, 'ascii')]);
-  const cryptoKeysById = new Map(
-    keys.map(({ id, bytes }) => [id, subtle.importKey('raw', bytes, 'AES-GCM', false, ['encrypt', 'decrypt'])]),
-  );
+/** Works in slices, so that a large file does not block the event loop. Web Crypto would copy it in one step. */
+async function transformInto(output: Buffer, input: Uint8Array, transform: CipherGCM | DecipherGCM): Promise<void> {
+  for (let offset = 0; offset < input.length; offset += SLICE_LENGTH) {
+    if (offset > 0) await yieldToEventLoop();
+    output.set(transform.update(input.subarray(offset, offset + SLICE_LENGTH)), offset);
+  }
+  transform.final();
+}
 
-  function getCryptoKey(keyId: string): Promise<webcrypto.CryptoKey> {
-    const cryptoKey = cryptoKeysById.get(keyId);
-    if (!cryptoKey) throw new Error(`ENCRYPTION_KEYS has no key with the ID "${keyId}"`);
-    return cryptoKey;
+/** Encrypts with the first of `keys` and decrypts with any. */
+export function createCipher(keys: readonly [EncryptionKey, ...EncryptionKey[]]): Cipher {
+  const { id: activeKeyId, bytes: activeKey } = keys[0];
+  const header = Buffer.from([FORMAT_VERSION, activeKeyId.length, ...Buffer.from(activeKeyId, 'ascii')]);
+
+  function getKey(keyId: string): Buffer {
+    const key = keys.find(({ id }) => id === keyId);
+    if (!key) throw new Error(`ENCRYPTION_KEYS has no key with the ID "${keyId}"`);
+    return key.bytes;
   }
 
   return {
     activeKeyId,
     async encrypt(plaintext, context) {
       const iv = randomBytes(IV_LENGTH);
-      const algorithm = { name: 'AES-GCM', iv, additionalData: Buffer.from(context) };
-      const ciphertext = await subtle.encrypt(algorithm, await getCryptoKey(activeKeyId), plaintext);
-      return Buffer.concat([header, iv, new Uint8Array(ciphertext)]);
+      const cipher = createCipheriv(ALGORITHM, activeKey, iv).setAAD(Buffer.from(context));
+      const prefix = Buffer.concat([header, iv]);
+      const encrypted = Buffer.alloc(prefix.length + plaintext.length + TAG_LENGTH);
+      encrypted.set(prefix);
+      await transformInto(encrypted.subarray(prefix.length), plaintext, cipher);
+      encrypted.set(cipher.getAuthTag(), encrypted.length - TAG_LENGTH);
+      return encrypted;
     },
     async decrypt(encrypted, context) {
       const keyId = getKeyId(encrypted);
       const body = encrypted.subarray(2 + keyId.length);
-      const algorithm = { name: 'AES-GCM', iv: body.subarray(0, IV_LENGTH), additionalData: Buffer.from(context) };
-      return Buffer.from(await subtle.decrypt(algorithm, await getCryptoKey(keyId), body.subarray(IV_LENGTH)));
+      const decipher = createDecipheriv(ALGORITHM, getKey(keyId), body.subarray(0, IV_LENGTH), {
+        authTagLength: TAG_LENGTH,
+      });
+      decipher.setAAD(Buffer.from(context)).setAuthTag(body.subarray(-TAG_LENGTH));
+      const ciphertext = body.subarray(IV_LENGTH, -TAG_LENGTH);
+      const plaintext = Buffer.alloc(ciphertext.length);
+      await transformInto(plaintext, ciphertext, decipher);
+      return plaintext;
     },
   };
 }

@@ -16,6 +16,9 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The database or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+/** The database object of the connection that runs each transaction. */
+const clientDatabasesByTransaction = new WeakMap<Queryable, Queryable>();
+
 export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -43,7 +46,10 @@ export function createDatabase(pool: pg.Pool): Database {
     try {
       const clientDatabase = databasesByClient.get(client) ?? drizzle(client, options);
       databasesByClient.set(client, clientDatabase);
-      return await clientDatabase.transaction(run, config);
+      return await clientDatabase.transaction((tx) => {
+        clientDatabasesByTransaction.set(tx, clientDatabase);
+        return run(tx);
+      }, config);
     } finally {
       client.release();
     }
@@ -63,10 +69,11 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
   return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.constraint === constraintName;
 }
 
-/** Builds a prepared statement once for each database object, which spares frequent queries their SQL generation. */
+/** Builds a prepared statement once for the pool and once per connection, which spares frequent queries their SQL generation. */
 export function cacheStatement<Statement>(prepare: (db: Queryable) => Statement): (db: Queryable) => Statement {
   const statementsByDatabase = new WeakMap<Queryable, Statement>();
-  return (db) => {
+  return (queryable) => {
+    const db = clientDatabasesByTransaction.get(queryable) ?? queryable;
     const statement = statementsByDatabase.get(db) ?? prepare(db);
     statementsByDatabase.set(db, statement);
     return statement;
