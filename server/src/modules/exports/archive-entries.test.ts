@@ -39,6 +39,14 @@ it('holds both CSV files, and the XML, PDF and attachments of each invoice', asy
   ]);
 });
 
+it('shortens a long supplier name to whole words', async () => {
+  const archive = await exportDocuments([
+    buildInvoiceXml({ supplier: { name: 'Pražiareň Tri Zrnká s.r.o.' }, number: '1' }),
+  ]);
+
+  expect([...archive.keys()]).toContain('documents/2027-01-12 Pražiareň Tri Zrnká 1.xml');
+});
+
 it('exports the stored bytes of each XML', async () => {
   const documents = ['sbdh-envelope.xml', 'utf-8-bom.xml', 'windows-1250.xml'].map(readFieldInvoice);
 

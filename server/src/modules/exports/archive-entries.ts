@@ -13,8 +13,8 @@ import { generateWalletCsv } from './wallet-csv.js';
 import type { ZipEntry } from './zip-stream.js';
 
 const PREFETCH_COUNT = 2;
-// Leaves room for the invoice number in a base name of 60 characters.
-const MAX_SUPPLIER_NAME_LENGTH = 24;
+/** Up to 24 characters, in whole words if possible. That leaves room for the invoice number in a base name of 60. */
+const SUPPLIER_NAME_PREFIX = /^.{1,24}(?= |$)|^.{24}/u;
 
 /** All exports of the process together occupy one worker thread. The others stay free for arriving invoices. */
 const limitLoading = pLimit(1);
@@ -25,10 +25,10 @@ interface ArchiveOptions {
   texts: ExportTexts;
 }
 
-/** Sorts by date in a file manager: "2027-01-12 Tri Zrnká s.r.o FV-1". */
+/** Sorts by date in a file manager: "2027-01-12 Tri Zrnká FV-1". */
 function getDocumentName(invoice: InvoiceRow): string {
   const date = invoice.issueDate ?? getLocalDate(invoice.receivedAt);
-  const supplierName = (invoice.supplierName ?? invoice.senderPeppolId).slice(0, MAX_SUPPLIER_NAME_LENGTH);
+  const supplierName = SUPPLIER_NAME_PREFIX.exec(invoice.supplierName ?? invoice.senderPeppolId)?.[0] ?? '';
   return toSafeBaseName(`${date} ${supplierName} ${getFileBaseName(invoice)}`, date);
 }
 
