@@ -2,7 +2,8 @@ import { userInfo } from 'node:os';
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
-import type { Transaction } from '../infrastructure/database/database.js';
+import type { Queryable, Transaction } from '../infrastructure/database/database.js';
+import type { Clock } from '../infrastructure/time.js';
 import { administratorActions } from './tables.js';
 
 /** Turns a zod schema into a commander argument parser. */
@@ -22,21 +23,26 @@ export function addRecordedCommand(program: Command, name: string): Command {
   return program.command(name).requiredOption('--reason <text>', 'why, for the audit trail', parseReason);
 }
 
-/** Runs `change` and records `command` with its arguments and reason, in one transaction. */
+/** Records `command` with its arguments and reason. A command with several transactions calls it before the first. */
+export async function recordAction(db: Queryable, clock: Clock, command: Command): Promise<void> {
+  const { reason, ...options } = command.opts<{ reason: string }>();
+  await db.insert(administratorActions).values({
+    command: command.name(),
+    parameters: { arguments: command.args, options },
+    reason,
+    systemUserName: userInfo().username,
+    createdAt: clock.now(),
+  });
+}
+
+/** Runs `change` and records `command`, in one transaction. */
 export function runRecordedAction<Result>(
   { db, clock }: Dependencies,
   command: Command,
   change: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const { reason, ...options } = command.opts<{ reason: string }>();
   return db.transaction(async (tx) => {
-    await tx.insert(administratorActions).values({
-      command: command.name(),
-      parameters: { arguments: command.args, options },
-      reason,
-      systemUserName: userInfo().username,
-      createdAt: clock.now(),
-    });
+    await recordAction(tx, clock, command);
     return change(tx);
   });
 }

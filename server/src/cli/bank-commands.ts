@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { Option, type Command } from 'commander';
 import { attachClaim, closeClaim, listOpenClaims } from '../modules/wallet/administration.js';
 import { importStatement, MAX_STATEMENT_BYTES } from '../modules/wallet/import-statement.js';
-import { addRecordedCommand, parseId, runRecordedAction } from './administrator-action.js';
+import { addRecordedCommand, parseId, recordAction, runRecordedAction } from './administrator-action.js';
 import type { CommandContext } from './command-context.js';
 
 interface ResolveClaimOptions {
@@ -21,7 +21,8 @@ export function registerBankCommands(program: Command, { getDependencies, print 
         throw new Error(`file must have at most ${MAX_STATEMENT_BYTES} bytes, received ${size}`);
       const dependencies = await getDependencies();
       const statement = await readFile(filePath);
-      print(await runRecordedAction(dependencies, command, () => importStatement(dependencies, statement)));
+      await recordAction(dependencies.db, dependencies.clock, command);
+      print(await importStatement(dependencies, statement));
     });
 
   program

@@ -4,7 +4,7 @@ import { pMapIterable } from 'p-map';
 import type { Dependencies } from '../dependencies.js';
 import { describeError } from '../infrastructure/logger.js';
 import { listStoredFiles, type StoredFile } from '../modules/invoices/stored-files.js';
-import { addRecordedCommand, runRecordedAction } from './administrator-action.js';
+import { addRecordedCommand, recordAction } from './administrator-action.js';
 import type { CommandContext } from './command-context.js';
 import { reencryptSecrets } from './reencrypt-secrets.js';
 
@@ -55,7 +55,8 @@ export function registerEncryptionCommands(program: Command, { getDependencies, 
     .description('rewrite every file and secret with the first key of ENCRYPTION_KEYS; safe to repeat')
     .action(async (_options: unknown, command: Command) => {
       const dependencies = await getDependencies();
-      const secretCount = await runRecordedAction(dependencies, command, () => reencryptSecrets(dependencies));
+      await recordAction(dependencies.db, dependencies.clock, command);
+      const secretCount = await reencryptSecrets(dependencies);
       const fileCount = await handleAllFiles(dependencies, ({ storageKey }) =>
         dependencies.fileStore.reencrypt(storageKey),
       );

@@ -98,17 +98,23 @@ it('refuses to credit a closed claim', async () => {
   );
 });
 
-it('imports a statement file', async () => {
+async function importStatementFile(content) {
   const directory = await mkdtemp(join(tmpdir(), 'prijato-statement-'));
   onTestFinished(() => rm(directory, { recursive: true }));
-  await writeFile(
-    join(directory, 'statement.xml'),
-    buildCamtMessage([buildCamtEntry(await createTopUp(server, company, 2000))]),
-  );
+  await writeFile(join(directory, 'statement.xml'), content);
+  return server.runCommand('import-statement', join(directory, 'statement.xml'), ...REASON);
+}
 
-  await server.runCommand('import-statement', join(directory, 'statement.xml'), ...REASON);
+it('imports a statement file', async () => {
+  await importStatementFile(buildCamtMessage([buildCamtEntry(await createTopUp(server, company, 2000))]));
 
   expect(await getWalletBalanceCents(server, company)).toBe(2000);
+});
+
+it('records an import that fails, since its payments commit one by one', async () => {
+  await expect(importStatementFile('<Document')).rejects.toThrow();
+
+  expect(await server.db.select().from(administratorActions)).toMatchObject([{ command: 'import-statement' }]);
 });
 
 it('fails the audit when a balance differs from its transactions', async () => {
