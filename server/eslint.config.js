@@ -26,7 +26,7 @@ function getModuleZone(moduleName) {
 const IMPORT_ZONES = [
   ...MODULE_NAMES.map(getModuleZone),
   { target: ['src/infrastructure', 'src/peppol', 'src/adapters', 'src/locales'], from: 'src/modules' },
-  { target: 'src', from: ['dev', 'testing', 'bench'] },
+  { target: 'src', from: ['dev', 'testing', 'bench', 'operations'] },
 ];
 
 export default defineConfig(
@@ -39,7 +39,7 @@ export default defineConfig(
     rules: { eqeqeq: 'error', 'import-x/no-duplicates': 'error' },
   },
   {
-    files: ['{src,dev,bench}/**/*.ts'],
+    files: ['{src,dev,bench,operations}/**/*.ts'],
     ignores: ['**/*.test.ts'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

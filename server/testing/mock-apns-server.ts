@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type Http2ServerRequest, type Http2Session, type IncomingHttpHeaders } from 'node:http2';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { jwtVerify } from 'jose';
+import { errors, jwtVerify } from 'jose';
 import { ACCOUNT_ENVIRONMENT } from '../dev/account-environment.js';
 import type { Clock } from '../src/infrastructure/time.js';
 
@@ -23,7 +23,10 @@ async function validateRequest(
     const { protectedHeader } = await jwtVerify(providerToken, createPublicKey(APNS_PRIVATE_KEY), options);
     if (protectedHeader.kid !== APNS_KEY_ID) return { status: 403, reason: 'InvalidProviderToken' };
   } catch (error) {
-    return { status: 403, reason: error.code === 'ERR_JWT_EXPIRED' ? 'ExpiredProviderToken' : 'InvalidProviderToken' };
+    return {
+      status: 403,
+      reason: error instanceof errors.JWTExpired ? 'ExpiredProviderToken' : 'InvalidProviderToken',
+    };
   }
   if (headers['apns-topic'] !== APP_ID) return { status: 400, reason: 'TopicDisallowed' };
   if (headers['apns-push-type'] !== 'alert') return { status: 400, reason: 'InvalidPushType' };
@@ -34,16 +37,24 @@ async function validateRequest(
 export async function startMockApnsServer(clock: Clock) {
   const failuresByToken = new Map<string, Failure>();
   const requests: { pushToken: string; headers: IncomingHttpHeaders; body: unknown }[] = [];
+  const acceptedRequests: typeof requests = [];
   const sessions: Http2Session[] = [];
 
   const server = createServer(async (request, response) => {
-    const body = await text(request);
+    const body = await text(request).catch(() => '');
+    if (request.aborted) return;
     const pushToken = request.url.replace('/3/device/', '');
-    requests.push({ pushToken, headers: request.headers, body: JSON.parse(body) });
+    const recordedRequest = { pushToken, headers: request.headers, body: JSON.parse(body) };
+    requests.push(recordedRequest);
     const failure = (await validateRequest(request, body, clock)) ?? failuresByToken.get(pushToken);
-    if (failure === 'no_response') return;
-    if (failure === 'connection_reset') return request.stream.session!.destroy();
-    if (!failure) return response.end();
+    // A reset of the shared connection, or a killed client, can end the stream during the validation.
+    const { session, closed } = request.stream;
+    if (!session || closed || failure === 'no_response') return;
+    if (failure === 'connection_reset') return session.destroy();
+    if (!failure) {
+      acceptedRequests.push(recordedRequest);
+      return response.end();
+    }
 
     const { status, ...errorBody } = failure;
     response.writeHead(status).end(JSON.stringify(errorBody));
@@ -55,6 +66,7 @@ export async function startMockApnsServer(clock: Clock) {
     environment: { APNS_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}` },
     failuresByToken,
     requests,
+    acceptedRequests,
     sessions,
     async close() {
       for (const session of sessions) session.destroy();

@@ -42,7 +42,8 @@ export interface MockAccessPoint {
   /** Resolves to the documentId once the webhook is answered. A receiver that is not active yet gets it later. */
   sendDocument(document: OutgoingDocument): Promise<string>;
   countWaitingDocuments(): number;
-  addFault(fault: Fault): void;
+  /** Returns a copy of `fault`, whose count decreases with each occurrence. */
+  addFault(fault: Fault): Fault;
   clearFaults(): void;
   revokeTokens(): void;
   /** Forgets every participant and document. */
@@ -123,7 +124,11 @@ export async function startMockAccessPoint(options: MockAccessPointOptions = {})
       return documentId;
     },
     countWaitingDocuments: () => Object.values(state.inboxes).reduce((count, inbox) => count + inbox.length, 0),
-    addFault: (fault) => void faults.push({ ...fault }),
+    addFault(fault) {
+      const activeFault = { ...fault };
+      faults.push(activeFault);
+      return activeFault;
+    },
     clearFaults: () => void faults.splice(0),
     revokeTokens: () => context.tokenExpiries.clear(),
     reset() {
