@@ -8,7 +8,8 @@ export type TestUser = Awaited<ReturnType<typeof createUser>>;
 export type TestCompany = Awaited<ReturnType<typeof createCompany>>;
 
 export function createEmailAddress(name = 'zuzana'): string {
-  return `${name}.${randomUUID().slice(0, 6)}@lipka.example`;
+  // Seven characters, so that an address quoted in an email never looks like a 6-digit code.
+  return `${name}.${randomUUID().slice(0, 7)}@lipka.example`;
 }
 
 /** Returns an unused DIČ with a valid checksum. */

@@ -9,7 +9,6 @@ export const common = {
     dismissSheet: 'Dismiss',
     done: 'Done',
     retry: 'Try again',
-    save: 'Save',
     switchCompany: '{{name}}, switch company',
     undo: 'Undo',
   },

@@ -9,7 +9,6 @@ export const common = {
     dismissSheet: 'Skryť panel',
     done: 'Hotovo',
     retry: 'Skúsiť znova',
-    save: 'Uložiť',
     switchCompany: '{{name}}, prepnúť firmu',
     undo: 'Vrátiť',
   },

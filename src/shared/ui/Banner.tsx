@@ -7,7 +7,7 @@ import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
-  tone: Tone;
+  tone: Tone | 'offline';
   icon: IconName;
   title?: string;
   message: string;
@@ -15,7 +15,20 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
+function OfflineStrip({ icon, message }: Pick<BannerProps, 'icon' | 'message'>): ReactElement {
+  return (
+    <View className="min-h-10 flex-row items-center justify-center gap-2 rounded-xl bg-offline px-3 py-2">
+      <Icon name={icon} size={18} color="on-primary" />
+      <Text variant="label" color="on-primary" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  if (tone === 'offline') return <OfflineStrip icon={icon} message={message} />;
+
   const { fillClassName, color } = TONES[tone];
   const className = clsx('min-h-9 flex-row gap-2.5 rounded-xl px-3 py-2.5', fillClassName, !title && 'items-center');
   const actionLabel = action && (
@@ -31,7 +44,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
       <Icon name={icon} size={18} color={color} />
       <View className="flex-1 gap-0.5">
         {title ? (
-          <Text variant="label" color={color}>
+          <Text variant="label" color={tone === 'neutral' ? 'foreground' : color}>
             {title}
           </Text>
         ) : null}

@@ -10,6 +10,7 @@ interface CompanyPillProps {
   onPress: () => void;
 }
 
+/** In a HeaderCard, it wraps below the title when large text leaves it too little width. */
 export function CompanyPill({ name, onPress }: CompanyPillProps): ReactElement {
   const { t } = useTranslation();
 
@@ -17,9 +18,9 @@ export function CompanyPill({ name, onPress }: CompanyPillProps): ReactElement {
     <Touchable
       aria-label={t('actions.switchCompany', { name })}
       onPress={() => onPress()}
-      className="shrink justify-center"
+      className="grow basis-28 items-end justify-center"
     >
-      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-tint px-3">
+      <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-tint px-3">
         <Icon name="business" size={14} color="on-tint" />
         <Text variant="caption" weight="semibold" color="on-tint" numberOfLines={1} className="shrink">
           {name}

@@ -13,7 +13,7 @@ interface HeaderCardProps {
 export function HeaderCard({ title, accessory, children }: HeaderCardProps): ReactElement {
   return (
     <Card variant="panel" className="px-4 py-2">
-      <View className="min-h-11 flex-row items-center justify-between gap-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text role="heading" variant="title">
           {title}
         </Text>

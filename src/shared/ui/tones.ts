@@ -9,7 +9,6 @@ export const TONES = {
   warning: { fillClassName: 'bg-warning', color: 'on-warning' },
   danger: { fillClassName: 'bg-danger', color: 'on-danger' },
   info: { fillClassName: 'bg-info', color: 'on-info' },
-  offline: { fillClassName: 'bg-offline', color: 'on-primary' },
 } as const satisfies Record<string, { fillClassName: string; color: ColorToken }>;
 
 export type Tone = keyof typeof TONES;

@@ -40,14 +40,14 @@ export function CompanyCard({ company, counts, isSelected, onPress }: CompanyCar
           tone={isSelected ? 'primary' : status === 'active' ? 'info' : 'neutral'}
         />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row gap-3">
-            <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap gap-x-3">
+            <View className="grow basis-[120px] gap-0.5">
               <Text variant="label" numberOfLines={2}>
                 {name}
               </Text>
               <Text variant="caption">{company.peppolId}</Text>
             </View>
-            <View className="items-end gap-0.5">
+            <View className="ml-auto items-end gap-0.5">
               <Text variant="label" isTabular>
                 {formatMoney(company.walletBalanceCents)}
               </Text>

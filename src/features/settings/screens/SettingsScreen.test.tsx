@@ -3,7 +3,9 @@ import { openSettings } from 'expo-linking';
 import { pressControl } from '../../../testing/companySteps';
 import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
+import { createInvoices, renderInbox, swipeInvoice } from '../../../testing/invoiceSteps';
 import { phone } from '../../../testing/phone';
+import { setNetworkConnected } from '../../../testing/phoneEvents';
 import { renderSignedInApp, restartApp } from '../../../testing/renderApp';
 
 async function openSettingsTab(account = {}) {
@@ -63,6 +65,17 @@ it('keeps the selected language after a restart', async () => {
   await restartApp();
 
   expect(await screen.findByRole('tab', { name: 'Nastavenia' })).toBeOnTheScreen();
+});
+
+it('names the unsent changes before signing out', async () => {
+  await renderInbox(createInvoices(1));
+  await setNetworkConnected(false);
+  await swipeInvoice('invoice-1');
+  await pressControl('Settings', 'tab');
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/^1 change of paid status has not been sent yet/)).toBeOnTheScreen();
 });
 
 it('does not let the sole owner leave', async () => {
