@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import Share from 'react-native-share';
 import { pressControl } from '../../../testing/companySteps';
 import { createCompany } from '../../../testing/factories';
@@ -77,6 +78,20 @@ it('exports everything of a closed company', async () => {
   await pressControl('Share ZIP');
 
   expect(getExportQueries()).toEqual([{}]);
+});
+
+it.each([
+  [100, '15 %'],
+  [10, '95 %'],
+])('shows 15 received bytes of an estimated %d as %s', async (estimatedSizeBytes, progressText) => {
+  await renderExport({ estimatedSizeBytes });
+  fakeApi.setRoute(EXPORT_ROUTE, 'x'.repeat(15));
+  // The download stays unfinished after its last chunk.
+  jest.spyOn(File.prototype, 'move').mockImplementationOnce(hangRequest);
+
+  await pressControl('Share ZIP');
+
+  expect(screen.getByText(progressText)).toBeOnTheScreen();
 });
 
 it('shows progress, and neither shares nor reports an error after Cancel', async () => {

@@ -19,9 +19,9 @@ const RINGS = [
 ];
 
 /** Up to 999,99 € fits the narrowest phone in the largest size, and up to 9 999,99 € in the next one. */
-function getBalanceVariant(balanceCents: number): 'display' | 'amount' | 'title' {
+function getBalanceVariant(balanceCents: number): 'display' | 'amount' | 'total' {
   if (balanceCents < 100_000) return 'display';
-  return balanceCents < 1_000_000 ? 'amount' : 'title';
+  return balanceCents < 1_000_000 ? 'amount' : 'total';
 }
 
 function Rings(): ReactElement[] {
