@@ -16,7 +16,7 @@ export async function openWallet(page: Page, user: { email: string }, tabName = 
   await openTab(page, tabName);
 }
 
-export async function readVariableSymbol(page: Page): Promise<string> {
+async function readVariableSymbol(page: Page): Promise<string> {
   const rowText = await page.getByRole('button', { name: 'Copy Variable symbol' }).innerText();
   return /\d{10}/.exec(rowText)[0];
 }
