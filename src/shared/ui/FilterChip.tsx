@@ -19,7 +19,7 @@ export function FilterChip({ label, count, isSelected, onPress }: FilterChipProp
     <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress()} className="grow justify-center">
       <View
         className={clsx(
-          'min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-2.5',
+          'min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-2',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
         )}
       >

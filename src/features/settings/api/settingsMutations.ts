@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { usePendingActionQueue } from '../../../providers/pending-actions/usePendingActions';
 import { useApi, useSession } from '../../../providers/session/useSession';
 import { refetchCompanies, storeCompany } from '../../../shared/api/companyCache';
 import { removeMember, setMemberRole } from '../../../shared/api/memberRequests';
@@ -61,10 +62,14 @@ export function usePromoteMember(companyId: string): Mutation<string> {
 
 export function useDeleteAccount(): Mutation<void> {
   const { api, signOut } = useSession();
+  const queue = usePendingActionQueue();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => api.delete('/me'),
-    onSuccess: () => signOut(),
+    onSuccess: async () => {
+      await queue.discardAll();
+      await signOut();
+    },
     onError: (error) => {
       showErrorToast(error);
       // After a sole_owner refusal, the refetched list names the company that blocks the deletion.

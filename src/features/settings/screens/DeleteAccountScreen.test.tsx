@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createMember, pressControl } from '../../../testing/companySteps';
 import { createCompany } from '../../../testing/factories';
-import { fakeApi } from '../../../testing/fakeApi';
+import { fakeApi, hangRequest } from '../../../testing/fakeApi';
+import { createInvoices, renderInbox, swipeInvoice } from '../../../testing/invoiceSteps';
 import { phone } from '../../../testing/phone';
 import { renderSignedInApp } from '../../../testing/renderApp';
 
@@ -46,6 +48,22 @@ it('shows the balance, the members and both duties before a company is closed', 
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it('erases unsent changes with the account', async () => {
+  await renderInbox(createInvoices(1), { companies: [createCompany({ role: 'operator' })] });
+  fakeApi.setRoute('PUT /invoices/:invoiceId/paid', hangRequest);
+  fakeApi.setRoute('DELETE /me', null);
+  await swipeInvoice('invoice-1');
+  await pressControl('Settings', 'tab');
+  await pressControl('Delete account');
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+
+  await screen.findByRole('button', { name: 'Continue with email' });
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain('invoice-1');
 });
 
 it('deletes the account of a user without a company and erases the session', async () => {
