@@ -35,7 +35,7 @@ export interface ServiceFault {
   durationMs: number;
 }
 
-/** Its documents and credits are spread over `durationMs`, and its faults begin in the first half of that time. */
+/** Its documents and credits are spread over at least `durationMs`, and its faults begin in the first half of that time. */
 export interface Round {
   durationMs: number;
   receiverIndexes: number[];

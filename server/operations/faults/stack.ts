@@ -57,7 +57,8 @@ async function isInvoiceCommitted(db: Database, { receiver, documentId }: Acknow
 /** Starts two server processes with everything that they talk to, all on loopback, and activates the companies. */
 export async function startStack(): Promise<Stack> {
   const directory = await mkdtemp(join(tmpdir(), 'prijato-faults-'));
-  addCleanup(() => rm(directory, { recursive: true }));
+  // After an interruption, a scheduled fault can still switch the file volume during the removal.
+  addCleanup(() => rm(directory, { recursive: true, maxRetries: 5 }));
   const postgres = await startPostgresCluster();
   await migrateDatabase(postgres.databaseUrl);
   const servers = await createServerGroup(directory);

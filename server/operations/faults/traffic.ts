@@ -1,14 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sendBankCredit } from '../../dev/mock-bank.js';
+import type { Database } from '../../src/infrastructure/database/database.js';
 import type { ImportResult } from '../../src/modules/wallet/import-statement.js';
 import type { TopUpRow } from '../../src/modules/wallet/tables.js';
 import { createTopUp } from '../../src/modules/wallet/top-ups.js';
 import { buildInvoiceXml } from '../../testing/build-invoice-xml.js';
+import { waitForFreeWorkers } from './job-backlog.js';
 import type { PlannedCredit, Round } from './plan.js';
 import type { Stack } from './stack.js';
 import { retryUntilResolved } from './wait.js';
 
 export const SUPPLIER_NAME = 'Pekáreň Klások s.r.o.';
+const ITEMS_PER_BACKLOG_CHECK = 10;
 const REDELIVERY_INTERVAL_MS = 200;
 
 export interface SentDocument {
@@ -29,20 +32,32 @@ export interface Traffic {
   redeliverUntilAborted(signal: AbortSignal): Promise<void>;
 }
 
-/** Starts `send` for each item at even intervals, without waiting for the earlier ones. */
-async function sendEvenly<Item>(items: Item[], durationMs: number, send: (item: Item) => Promise<unknown>) {
-  await Promise.all(items.map((item, index) => sleep((index * durationMs) / items.length).then(() => send(item))));
+/** Starts `send` for each item at even intervals, and pauses while the servers are overloaded. */
+async function sendEvenly<Item>(
+  db: Database,
+  items: Item[],
+  durationMs: number,
+  send: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const pendingSends: Promise<unknown>[] = [];
+  for (const [index, item] of items.entries()) {
+    if (index % ITEMS_PER_BACKLOG_CHECK === 0) await waitForFreeWorkers(db);
+    pendingSends.push(send(item));
+    await sleep(durationMs / items.length);
+  }
+  await Promise.all(pendingSends);
 }
 
 /** Creates the top-ups of `plan` at once, because the test needs the database for that. */
 export async function prepareTraffic(stack: Stack, plan: Round[]): Promise<Traffic> {
-  const { accessPoint, companies, servers, dependencies } = stack;
+  const { accessPoint, companies, servers } = stack;
+  const { db, clock } = stack.dependencies;
   const documents: SentDocument[] = [];
   const bankCounts = { failedWebhookCount: 0, repeatedEntryCount: 0 };
   const topUpsByCredit = new Map<PlannedCredit, TopUpRow>();
   for (const credit of plan.flatMap(({ credits }) => credits)) {
     const newTopUp = { companyId: companies[credit.companyIndex]!.id, amountCents: credit.amountCents };
-    topUpsByCredit.set(credit, await createTopUp(dependencies.db, dependencies.clock, newTopUp));
+    topUpsByCredit.set(credit, await createTopUp(db, clock, newTopUp));
   }
 
   function sendDocument(companyIndex: number): Promise<string> {
@@ -77,12 +92,13 @@ export async function prepareTraffic(stack: Stack, plan: Round[]): Promise<Traff
     bankCounts,
     async sendRound({ receiverIndexes, credits, durationMs }) {
       await Promise.all([
-        sendEvenly(receiverIndexes, durationMs, sendDocument),
-        sendEvenly(credits, durationMs, sendCredit),
+        sendEvenly(db, receiverIndexes, durationMs, sendDocument),
+        sendEvenly(db, credits, durationMs, sendCredit),
       ]);
     },
     async redeliverUntilAborted(signal) {
       while (!signal.aborted) {
+        await waitForFreeWorkers(db);
         await accessPoint.sendDocument(documents[redeliveryCount++ % documents.length]!);
         await sleep(REDELIVERY_INTERVAL_MS);
       }
