@@ -1,4 +1,4 @@
-export type TokenKey = 'session' | 'pendingRevocations';
+type TokenKey = 'session' | 'pendingRevocations';
 
 /** Storage for secrets that outlive a launch. */
 export interface TokenStore {
