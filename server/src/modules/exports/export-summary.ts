@@ -7,8 +7,8 @@ import { invoices } from '../invoices/tables.js';
 import { isUnchargedInvoiceOf } from '../invoices/uncharged-invoices.js';
 import { isExportedInvoice, isInPeriod, type Period } from './period.js';
 
-/** The compressed XML and PDF of a typical invoice. */
-const TYPICAL_INVOICE_BYTES = 20_000;
+/** The size in the archive of the XML and PDF of a typical invoice. */
+const TYPICAL_INVOICE_BYTES = 22_000;
 
 export const exportSummarySchema = z
   .object({
