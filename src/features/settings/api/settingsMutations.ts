@@ -67,7 +67,7 @@ export function useDeleteAccount(): Mutation<void> {
   return useMutation({
     mutationFn: () => api.delete('/me'),
     onSuccess: async () => {
-      await queue.discardAll();
+      queue.discardAll();
       await signOut();
     },
     onError: (error) => {

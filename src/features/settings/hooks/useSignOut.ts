@@ -19,7 +19,7 @@ export function useSignOut(): () => Promise<void> {
       isDestructive: unsentCount > 0,
     });
     if (!isConfirmed) return;
-    await queue.discardAll();
+    queue.discardAll();
     await signOut();
   };
 }
