@@ -10,7 +10,7 @@ const TRIGGER_DISTANCE = 64;
 const OVERSHOOT_RESISTANCE = 3;
 
 interface SwipeOptions {
-  /** Identifies the row. The list recycles rows, so a new rowId resets the position. */
+  /** Identifies the row. The list recycles rows, so a new rowId resets the position and cancels a drag. */
   rowId: string;
   isEnabled: boolean;
   onSwipe: () => void;
@@ -27,6 +27,7 @@ interface Swipe {
 export function useSwipeGesture({ rowId, isEnabled, onSwipe }: SwipeOptions): Swipe {
   const translateX = useSharedValue(0);
   const actionOpacity = useSharedValue(0);
+  const draggedRowId = useSharedValue(rowId);
 
   useEffect(() => {
     translateX.set(0);
@@ -40,19 +41,24 @@ export function useSwipeGesture({ rowId, isEnabled, onSwipe }: SwipeOptions): Sw
         .enabled(isEnabled)
         .activeOffsetX(-ACTIVATION_DISTANCE)
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .onStart(() => actionOpacity.set(1))
+        .onStart(() => {
+          draggedRowId.set(rowId);
+          actionOpacity.set(1);
+        })
         .onUpdate(({ translationX }) => {
+          if (draggedRowId.get() !== rowId) return;
           const distance = Math.max(0, -translationX);
           const overshoot = Math.max(0, distance - SWIPE_ACTION_WIDTH);
           if (distance >= TRIGGER_DISTANCE && -translateX.get() < TRIGGER_DISTANCE) scheduleOnRN(playHaptic, 'light');
           translateX.set(-(distance - overshoot + overshoot / OVERSHOOT_RESISTANCE));
         })
         .onEnd(({ translationX }, isCompleted) => {
+          if (draggedRowId.get() !== rowId) return;
           if (isCompleted && -translationX >= TRIGGER_DISTANCE) scheduleOnRN(onSwipe);
           translateX.set(withTiming(0, { duration: 200 }));
           actionOpacity.set(withTiming(0, { duration: 120, reduceMotion: ReduceMotion.Never }));
         }),
-    [rowId, isEnabled, onSwipe, translateX, actionOpacity],
+    [rowId, isEnabled, onSwipe, translateX, actionOpacity, draggedRowId],
   );
 
   return { gesture, translateX, actionOpacity };
