@@ -76,7 +76,7 @@ export function getDocumentWarnings(t: InvoicesTranslator, invoice: InvoiceDetai
   );
 }
 
-/** Everything that userId must confirm before paying. */
+/** The warnings that userId must confirm before paying. */
 export function getPaymentWarnings(t: InvoicesTranslator, invoice: InvoiceDetail, userId: string): PaymentWarning[] {
   return [
     ...getDocumentWarnings(t, invoice),

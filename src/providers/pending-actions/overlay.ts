@@ -2,6 +2,8 @@ import type { InvoiceFilter, Schemas } from '../../shared/api/schemas';
 import type { PendingAction } from './pendingActionStore';
 
 type Invoice = Schemas['Invoice'];
+type InvoiceDetail = Schemas['InvoiceDetail'];
+type InvoiceLink = Schemas['InvoiceLink'];
 type InvoiceSummary = Schemas['InvoiceSummary'];
 type InvoiceListItem = Schemas['InvoicePage']['items'][number];
 
@@ -30,6 +32,23 @@ const FILTER_PREDICATES: Record<InvoiceFilter, (item: InvoiceListItem) => boolea
 export function overlayInvoice<T extends Invoice>(invoice: T, { actions, today }: Overlay): T {
   const action = actions.findLast((candidate) => candidate.invoice.paymentGroupId === invoice.paymentGroupId);
   return action ? applyChange(invoice, action, today) : invoice;
+}
+
+/** Also updates the linked documents, because the warnings against paying twice depend on their status. */
+export function overlayInvoiceDetail(invoice: InvoiceDetail, overlay: Overlay): InvoiceDetail {
+  const changedInvoice = overlayInvoice(invoice, overlay);
+  const overlayLink = (link: InvoiceLink): InvoiceLink => {
+    const action = overlay.actions.findLast((candidate) => candidate.invoice.id === link.id);
+    return action ? { ...link, paymentStatus: action.newStatus } : link;
+  };
+
+  return {
+    ...changedInvoice,
+    paidByEmail: changedInvoice === invoice ? invoice.paidByEmail : null,
+    duplicates: invoice.duplicates.map(overlayLink),
+    corrections: invoice.corrections.map(overlayLink),
+    correctedInvoice: invoice.correctedInvoice && overlayLink(invoice.correctedInvoice),
+  };
 }
 
 /** Returns the same object when `invoice` already has newStatus. */
@@ -94,7 +113,7 @@ function compareNewestFirst(first: InvoiceListItem, second: InvoiceListItem): nu
 
 function addToSummary(summary: InvoiceSummary, unpaidInvoice: Invoice, sign: 1 | -1): InvoiceSummary {
   const { currency, payableCents, isOverdue } = unpaidInvoice;
-  // A summary fetched while the write is in flight may already include it; the refetch after the write corrects that.
+  // The summary may already include the same change by a colleague; the refetch after the write corrects that.
   const add = (value: number, amount: number): number => Math.max(0, value + sign * amount);
   const amountCents = payableCents ?? 0;
   const isNewCurrency = currency !== null && summary.totals.every((total) => total.currency !== currency);

@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useConnectivity } from '../../../providers/connectivity/useConnectivity';
-import { overlayInvoice } from '../../../providers/pending-actions/overlay';
+import { overlayInvoiceDetail } from '../../../providers/pending-actions/overlay';
 import { useOverlay } from '../../../providers/pending-actions/usePendingActions';
 import { useApi } from '../../../providers/session/useSession';
 import { isPermanentError } from '../../../shared/api/apiError';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import type { InvoiceDetail } from '../invoiceTypes';
 
-// Shorter than the client's timeout, so that a weak signal delays a payment instead of blocking it.
+// Shorter than the client's timeout, so that a slow network delays a payment instead of blocking it.
 const REFETCH_TIMEOUT_MS = 5_000;
 
 /** Returns a function that refetches invoice when online, and resolves to the given invoice when that fails. */
@@ -22,7 +22,7 @@ export function useLatestInvoice(): (invoice: InvoiceDetail) => Promise<InvoiceD
     try {
       const { data } = await api.get<InvoiceDetail>(`/invoices/${invoice.id}`, { timeout: REFETCH_TIMEOUT_MS });
       queryClient.setQueryData(queryKeys.getInvoiceKey(invoice.companyId, invoice.id), data);
-      return overlayInvoice(data, overlay);
+      return overlayInvoiceDetail(data, overlay);
     } catch (error) {
       if (isPermanentError(error)) throw error;
       return invoice;

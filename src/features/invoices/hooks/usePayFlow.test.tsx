@@ -1,8 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
-import { createInvoice } from '../../../testing/invoiceFactories';
-import { getPaidRequests, pressButton, renderInvoiceDetail } from '../../../testing/invoiceSteps';
+import { createInvoice, createInvoiceDetail } from '../../../testing/invoiceFactories';
+import {
+  getPaidRequests,
+  pressButton,
+  renderInbox,
+  renderInvoiceDetail,
+  swipeInvoice,
+} from '../../../testing/invoiceSteps';
 import { phone, setPlatform } from '../../../testing/phone';
 import { advanceTime } from '../../../testing/phoneEvents';
 import { restartApp } from '../../../testing/renderApp';
@@ -127,6 +133,17 @@ describe('Pay', () => {
     await pressButton('Continue anyway');
 
     expect(getOfferedPaths()).toEqual(['/']);
+  });
+
+  it('warns about an original whose paid status has not been sent yet', async () => {
+    const original = createInvoiceDetail({ id: 'invoice-2', number: 'FA-ORIGINAL' });
+    await renderInbox([createInvoiceDetail({ number: 'FA-CORRECTED', correctedInvoice: createLink() }), original]);
+    await swipeInvoice('invoice-2');
+    await pressButton('FA-CORRECTED');
+
+    await pressPay();
+
+    expect(within(await screen.findByLabelText('Before you pay')).getByText(/not paying twice/)).toBeOnTheScreen();
   });
 
   it('asks about a changed account before it shows the QR code', async () => {
