@@ -8,7 +8,7 @@ import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
 import { getDocumentRequest } from '../api/invoiceFiles';
 import type { InvoiceDetail } from '../invoiceTypes';
 
-/** Offers the PDF and the XML in one share sheet. A PDF that the server cannot render does not hold back the XML. */
+/** Offers the PDF and the XML in one share sheet. A PDF that the server cannot render is omitted. */
 export function useShareInvoice(invoice: InvoiceDetail): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('invoices');
   const { files } = useServices();

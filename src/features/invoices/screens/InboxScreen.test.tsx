@@ -127,6 +127,7 @@ describe('InboxScreen', () => {
     [/Low wallet balance: 0,40/, { isBalanceLow: true, walletBalanceCents: 40 }],
     [/Finish the registration/, { status: 'pending_registration' }],
     [/This company is suspended/, { status: 'suspended' }],
+    [/This company is closed/, { status: 'closed' }],
   ])('shows the banner %s for %j', async (expectedText, overrides) => {
     await renderInbox([], { companies: [createCompany(overrides)] });
 

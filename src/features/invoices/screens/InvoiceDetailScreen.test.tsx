@@ -5,7 +5,7 @@ import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { createInvoiceDetail } from '../../../testing/invoiceFactories';
 import { pressButton, renderInbox, renderInvoiceDetail } from '../../../testing/invoiceSteps';
-import { openPush, receivePush } from '../../../testing/phoneEvents';
+import { openPush, receivePush, setNetworkConnected } from '../../../testing/phoneEvents';
 
 const ATTACHMENT = {
   index: 0,
@@ -91,6 +91,31 @@ describe('InvoiceDetailScreen', () => {
     await pressButton('Share');
 
     expect(jest.mocked(Share.open).mock.calls[0][0].urls).toEqual([expect.stringMatching(/\.xml$/)]);
+  });
+
+  it('shares an opened invoice offline', async () => {
+    await renderInvoiceDetail();
+    await setNetworkConnected(false);
+
+    await pressButton('Share');
+
+    expect(jest.mocked(Share.open).mock.calls[0][0].urls).toEqual([
+      expect.stringMatching(/\.pdf$/),
+      expect.stringMatching(/\.xml$/),
+    ]);
+  });
+
+  it('does not prefetch an XML with over 5 MB of attachments', async () => {
+    await renderInvoiceDetail({ attachments: [{ ...ATTACHMENT, sizeBytes: 5_000_001 }] });
+
+    expect(fakeApi.getRequests('GET /invoices/:invoiceId/xml')).toEqual([]);
+  });
+
+  it('explains an oversized document and offers neither its files nor Pay', async () => {
+    await renderInvoiceDetail({ documentType: 'oversized', isPaymentTracked: false, hasPdf: false, hasXml: false });
+
+    expect(screen.getByText('This document is too large')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Share|Download XML|Pay)$/ })).toBeNull();
   });
 
   it('saves the XML', async () => {

@@ -20,7 +20,7 @@ export function useOpenBankApp(topUp: Schemas['TopUp']): UseMutationResult<void,
         variableSymbol,
         message: t('payment.message'),
       });
-      // The screen already shows the details to copy, so a link that opens in a browser is no dead end.
+      // The screen already shows the details to copy, so the user can still pay if the link opens in a browser.
       if (!bankLink.canExcludeBrowsers && links[0]) return bankLink.openInAnyApp(links[0]);
       if (!(await openFirstBankLink(bankLink, links))) showToast({ message: t('payment.noBankApp'), tone: 'info' });
     },

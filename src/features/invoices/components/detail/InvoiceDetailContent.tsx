@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../shared/ui/Banner';
+import { useXmlPrefetch } from '../../hooks/useXmlPrefetch';
 import { isReadable } from '../../invoiceStatus';
 import type { InvoiceDetail } from '../../invoiceTypes';
 import { getDocumentWarnings } from '../../paymentWarnings';
@@ -19,6 +20,7 @@ interface InvoiceDetailContentProps {
 
 export function InvoiceDetailContent({ invoice, onShowQrCode }: InvoiceDetailContentProps): ReactElement {
   const { t } = useTranslation('invoices');
+  useXmlPrefetch(invoice);
   if (!isReadable(invoice)) return <UnreadableDocument invoice={invoice} />;
 
   return (

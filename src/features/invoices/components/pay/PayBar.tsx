@@ -14,7 +14,7 @@ interface PayBarProps {
   onPay: () => void;
 }
 
-/** The content of the detail's bottom bar.  */
+/** The content of the detail's bottom bar. */
 export function PayBar({ invoice, isBusy, onPay }: PayBarProps): ReactElement {
   const { t } = useTranslation('invoices');
   const togglePaid = useTogglePaid();
