@@ -31,6 +31,21 @@ describe('PendingActionsProvider', () => {
     expect(screen.getByText('20,00 €')).toBeOnTheScreen();
   });
 
+  it('counts a change once when the summary is refetched before the write is confirmed', async () => {
+    const [invoice] = await renderInbox(createInvoices(3));
+    fakeApi.setRoute('PUT /invoices/:invoiceId/paid', () => {
+      invoice.paymentStatus = 'paid';
+      return hangRequest();
+    });
+    await swipeInvoice('invoice-1');
+    await advanceTime(5_050);
+
+    await receivePush({ type: 'reminder', companyId: 'company-1' });
+    await advanceTime(50);
+
+    expect(screen.getByText('20,00 €')).toBeOnTheScreen();
+  });
+
   it('sends the queue when the app goes to the background', async () => {
     await renderInbox(createInvoices(1));
     await swipeInvoice('invoice-1');

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { type ApiError, isPermanentError } from '../../shared/api/apiError';
+import { refetchCompanies } from '../../shared/api/companyCache';
 import type { Api } from '../../shared/api/createSessionClient';
 import { queryKeys } from '../../shared/api/queryKeys';
 import type { Schemas } from '../../shared/api/schemas';
@@ -29,7 +30,7 @@ export function createActionSender({ api, queryClient, onRejected, onSuperseded 
       if (!isPermanentError(error)) return 'retry';
       onRejected(action, error);
       // The usual cause is a changed role or membership.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.getCompaniesKey() });
+      void refetchCompanies(queryClient);
     }
 
     void queryClient.invalidateQueries({ queryKey: queryKeys.getInvoicesKey(companyId) });

@@ -90,6 +90,11 @@ export class PendingActionQueue {
     this.isSending = false;
   }
 
+  /** True while the server may or may not have stored an action of companyId: it is in flight or awaits a retry. */
+  hasUnconfirmedAction(companyId: string): boolean {
+    return this.getDueAction()?.invoice.companyId === companyId;
+  }
+
   private getActions(): PendingAction[] {
     return this.store.getState().actions;
   }

@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
+import type { PendingActionQueue } from '../../../providers/pending-actions/pendingActionQueue';
 import type { Api } from '../../../shared/api/createSessionClient';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import type { InvoiceFilter, Schemas } from '../../../shared/api/schemas';
@@ -6,6 +7,7 @@ import { getResourceQuery, type ResourceQuery } from '../../../shared/api/shared
 import type { InvoiceDetail, InvoiceFields } from '../invoiceTypes';
 
 type InvoicePage = Schemas['InvoicePage'];
+type InvoiceSummary = Schemas['InvoiceSummary'];
 
 export interface InvoiceListParameters {
   companyId: string;
@@ -20,6 +22,9 @@ type InvoiceListQuery = UseInfiniteQueryOptions<
   QueryKey,
   string | undefined
 >;
+
+// A document can have thousands of lines, which would evict the lists from the persisted cache.
+const MAX_PERSISTED_LINE_COUNT = 100;
 
 export const INVOICE_FILTERS: InvoiceFilter[] = ['all', 'unpaid', 'overdue', 'paid'];
 
@@ -36,8 +41,23 @@ export function getInvoiceListQuery(api: Api, { companyId, filter, search }: Inv
   };
 }
 
-export function getInvoiceSummaryQuery(api: Api, companyId: string): ResourceQuery<Schemas['InvoiceSummary']> {
-  return getResourceQuery(api, queryKeys.getInvoiceSummaryKey(companyId), `/companies/${companyId}/invoice-summary`);
+export function getInvoiceSummaryQuery(
+  api: Api,
+  queue: PendingActionQueue,
+  companyId: string,
+): ResourceQuery<InvoiceSummary> {
+  const path = `/companies/${companyId}/invoice-summary`;
+  const { queryKey, queryFn } = getResourceQuery<InvoiceSummary>(api, queryKeys.getInvoiceSummaryKey(companyId), path);
+
+  return {
+    queryKey,
+    queryFn: async (context) => {
+      const summary = await queryFn(context);
+      // The response may already include an unconfirmed action, which the overlay would count a second time.
+      // The cached summary stays until the refetch that follows the confirmation.
+      return queue.hasUnconfirmedAction(companyId) ? (context.client.getQueryData(queryKey) ?? summary) : summary;
+    },
+  };
 }
 
 export function getInvoiceQuery(api: Api, companyId: string, invoiceId: string): ResourceQuery<InvoiceDetail> {
@@ -47,7 +67,6 @@ export function getInvoiceQuery(api: Api, companyId: string, invoiceId: string):
 export function getInvoiceFieldsQuery(api: Api, companyId: string, invoiceId: string): ResourceQuery<InvoiceFields> {
   return {
     ...getResourceQuery(api, queryKeys.getInvoiceFieldsKey(companyId, invoiceId), `/invoices/${invoiceId}/fields`),
-    // A document can have thousands of lines, which would not fit in the persisted cache.
-    meta: { isPersisted: false },
+    meta: { isPersisted: (fields: InvoiceFields) => fields.lines.length <= MAX_PERSISTED_LINE_COUNT },
   };
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { overlaySummary } from '../../../providers/pending-actions/overlay';
-import { useOverlay } from '../../../providers/pending-actions/usePendingActions';
+import { useOverlay, usePendingActionQueue } from '../../../providers/pending-actions/usePendingActions';
 import { useApi } from '../../../providers/session/useSession';
 import type { Schemas } from '../../../shared/api/schemas';
 import { getInvoiceSummaryQuery } from '../api/invoiceQueries';
@@ -12,7 +12,7 @@ interface InvoiceSummaryState {
 }
 
 export function useInvoiceSummary(companyId: string): InvoiceSummaryState {
-  const { data, isPending } = useQuery(getInvoiceSummaryQuery(useApi(), companyId));
+  const { data, isPending } = useQuery(getInvoiceSummaryQuery(useApi(), usePendingActionQueue(), companyId));
   const overlay = useOverlay();
   return { summary: data && overlaySummary(data, companyId, overlay), isPending };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CompanyHeaderCard } from '../../../providers/active-company/CompanyHeaderCard';
 import { useActiveCompany } from '../../../providers/active-company/useActiveCompany';
+import { usePendingActionQueue } from '../../../providers/pending-actions/usePendingActions';
 import { useApi } from '../../../providers/session/useSession';
 import type { InvoiceFilter } from '../../../shared/api/schemas';
 import type { TabScreenProps } from '../../../shared/navigation/routes';
@@ -28,7 +29,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const { data: hasInvoices = true } = useQuery({
-    ...getInvoiceSummaryQuery(useApi(), companyId),
+    ...getInvoiceSummaryQuery(useApi(), usePendingActionQueue(), companyId),
     select: (summary) => summary.hasInvoices,
   });
 
