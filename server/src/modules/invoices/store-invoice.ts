@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import type { InspectedDocument } from '../../adapters/document-processor/document-processor.js';
-import { cacheStatement, type Queryable, type Transaction } from '../../infrastructure/database/database.js';
+import { cacheStatement, type Transaction } from '../../infrastructure/database/database.js';
 import { NotFoundError } from '../../infrastructure/http/api-error.js';
 import { createUnparseableInspection } from '../../peppol/ubl/inspection.js';
 import { createDocumentColumns, createKey, type DocumentColumns } from './document-columns.js';
@@ -9,7 +9,7 @@ import { createSearchText } from './search-text.js';
 import { invoices, type InvoiceRow } from './tables.js';
 
 /** What identifies a delivery. A redelivery repeats all four values. */
-export interface Delivery {
+interface Delivery {
   companyId: string;
   peppolMessageId: string;
   senderPeppolId: string;
@@ -77,14 +77,6 @@ async function insertRow(
     .onConflictDoNothing({ target: [invoices.companyId, invoices.deliveryKey] })
     .returning({ id: invoices.id });
   return row?.id ?? null;
-}
-
-export async function isDeliveryStored(db: Queryable, delivery: Delivery): Promise<boolean> {
-  const isSameDelivery = and(
-    eq(invoices.companyId, delivery.companyId),
-    eq(invoices.deliveryKey, getDeliveryKey(delivery)),
-  );
-  return (await db.$count(invoices, isSameDelivery)) > 0;
 }
 
 /** Inserts an uncharged invoice and returns its ID, or null for a redelivery. The caller holds the company lock. */
