@@ -37,6 +37,19 @@ it('stops listing an oversized document that the provider no longer holds', asyn
   expect(await listStalledDocuments(company)).toEqual([]);
 });
 
+it('stops listing the documents of a purged company', async () => {
+  const company = await createReceivingCompany(server);
+  accessPoint.addFault({ type: 'oversized_response', operation: 'getDocument' });
+  await deliverDocument(server, company);
+  await server.request(company.owner, 'DELETE', `/companies/${company.id}`);
+
+  server.clock.advance(30 * 24 * 60 * 60_000);
+  await server.runScheduledJob('purge_closed_companies');
+  await server.runScheduledJob('delete_purged_deliveries');
+
+  expect(await listStalledDocuments(company)).toEqual([]);
+});
+
 it('reprocesses a document without a second fee', async () => {
   const company = await createReceivingCompany(server, { walletBalanceCents: 100, feeCents: 10 });
   await deliverDocument(server, company);

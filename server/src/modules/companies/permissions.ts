@@ -3,7 +3,7 @@ import { cacheStatement, type Queryable } from '../../infrastructure/database/da
 import { ApiError, NotFoundError } from '../../infrastructure/http/api-error.js';
 import { companies, memberships, type CompanyStatus, type Role } from './tables.js';
 
-export interface CompanyAccess {
+interface CompanyAccess {
   role: Role;
   status: CompanyStatus;
 }

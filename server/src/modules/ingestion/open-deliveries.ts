@@ -1,8 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { DocumentMetadata } from '../../adapters/access-point/access-point.js';
 import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
 import { describeError } from '../../infrastructure/logger.js';
 import type { Receiver } from '../companies/jobs.js';
+import { companies } from '../companies/tables.js';
 import { openDeliveries, type OpenDeliveryRow } from './tables.js';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
@@ -26,6 +27,12 @@ const getDeleteStatement = cacheStatement((db) =>
 
 export async function deleteDeliveries(db: Queryable, companyId: string, documentIds: string[]): Promise<void> {
   if (documentIds.length > 0) await getDeleteStatement(db).execute({ companyId, documentIds });
+}
+
+/** No fetch runs for a purged company, so nothing else would delete its rows, which name its suppliers. */
+export async function deletePurgedDeliveries(db: Queryable): Promise<void> {
+  const purgedIds = db.select({ id: companies.id }).from(companies).where(isNotNull(companies.anonymizedAt));
+  await db.delete(openDeliveries).where(inArray(openDeliveries.companyId, purgedIds));
 }
 
 /** The delay doubles with each failure. A document is never given up. */

@@ -7,7 +7,7 @@ import { openDeliveries } from './tables.js';
 
 const BATCH_SIZE = 20;
 
-export interface DocumentSelection {
+interface DocumentSelection {
   dueDocuments: IncomingDocument[];
   /** True if the list must be read again after the stored documents are acknowledged. */
   hasBacklog: boolean;
