@@ -36,7 +36,7 @@ export interface DevStack {
   stop(): Promise<void>;
 }
 
-export function getDataDirectory(databaseUrl: string): string {
+function getDataDirectory(databaseUrl: string): string {
   return join(fileURLToPath(new URL('../.data', import.meta.url)), encodeURIComponent(getDatabaseName(databaseUrl)));
 }
 

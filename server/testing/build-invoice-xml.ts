@@ -21,7 +21,7 @@ export interface LineOptions {
   vatRate?: number;
 }
 
-export interface AttachmentOptions {
+interface AttachmentOptions {
   fileName: string;
   mimeType: string;
   content: Uint8Array | string;

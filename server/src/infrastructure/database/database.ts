@@ -1,4 +1,3 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -7,7 +6,6 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
-const UNIQUE_VIOLATION = '23505';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -62,11 +60,6 @@ export function getSingleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined || rows.length > 1) throw new Error(`expected 1 row, received ${rows.length}`);
   return row;
-}
-
-export function isUniqueViolation(error: unknown, constraintName: string): boolean {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.constraint === constraintName;
 }
 
 /** Builds a prepared statement once for the pool and once per connection, which spares frequent queries their SQL generation. */

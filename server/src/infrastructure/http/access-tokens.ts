@@ -13,7 +13,7 @@ interface Claims {
   exp: number;
 }
 
-export interface Caller {
+interface Caller {
   userId: string;
   sessionId: string;
 }

@@ -6,10 +6,12 @@ import { isBlank, normalizeSpace } from './values/text.js';
 
 type Context = XmlElement | undefined;
 
-export const { findAll, findFirst, findText } = createXmlQuery(UBL_NAMESPACES);
+const ublQuery = createXmlQuery(UBL_NAMESPACES);
+
+export const { findAll, findText } = ublQuery;
 
 export function hasElement(element: Context, path: string): boolean {
-  return findFirst(element, path) !== undefined;
+  return ublQuery.findFirst(element, path) !== undefined;
 }
 
 export function countElements(element: Context, path: string): number {
