@@ -17,7 +17,7 @@ const FILTERS = {
   paid: (invoice) => invoice.paymentStatus === 'paid',
 };
 
-function summarize(invoices: InvoiceDetail[]) {
+function buildSummary(invoices: InvoiceDetail[]) {
   const [unpaid, overdue] = [invoices.filter(FILTERS.unpaid), invoices.filter(FILTERS.overdue)];
   const sumCents = (rows: InvoiceDetail[]) => rows.reduce((sum, row) => sum + row.payableCents!, 0);
   return createInvoiceSummary({
@@ -44,7 +44,7 @@ export function serveInvoices(invoices: InvoiceDetail[]) {
       nextCursor: endIndex < matches.length ? `${endIndex}` : null,
     };
   });
-  fakeApi.setRoute('GET /companies/:companyId/invoice-summary', (request) => summarize(listInvoices(request)));
+  fakeApi.setRoute('GET /companies/:companyId/invoice-summary', (request) => buildSummary(listInvoices(request)));
   fakeApi.setRoute('GET /invoices/:invoiceId', findInvoice);
   fakeApi.setRoute('GET /invoices/:invoiceId/pdf', '%PDF');
   fakeApi.setRoute('GET /invoices/:invoiceId/xml', '<Invoice/>');
