@@ -63,6 +63,8 @@ function SheetModal({ isOpen, onClose, title, children }: SheetProps): ReactElem
     if (!isOpen) return;
     const modal = modalRef.current;
     isPresentedRef.current = true;
+    // The library avoids the keyboard only for the sheet's own inputs, so an open keyboard would cover the sheet.
+    Keyboard.dismiss();
     modal?.present();
     const unregisterSheet = registerOpenSheet();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, BackHandler, Modal } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Modal } from 'react-native';
 import '../../locales/i18n';
 import { advanceTime } from '../../testing/phoneEvents';
 import { Button } from './Button';
@@ -50,6 +50,16 @@ describe('Sheet', () => {
 
     expect(isConsumed).toBe(true);
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses the keyboard when it opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
+    dismissKeyboard.mockClear();
+
+    await pressButton('Open');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('hides the screen behind it from screen readers', async () => {

@@ -26,6 +26,16 @@ export function CompanyPickerSheet({ isOpen, onClose }: CompanyPickerSheetProps)
     if (isOpen) void refetchCompanies(queryClient);
   }, [isOpen, queryClient]);
 
+  // The sheet is outside the navigator, so it would cover the screen that a tapped push opens.
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        setIsCodeSheetOpen(false);
+        onClose();
+      }),
+    [navigation, onClose],
+  );
+
   function openCompany({ id, status }: Schemas['Company']): void {
     onClose();
     if (status === 'closed') navigation.navigate('CloseCompany', { companyId: id });

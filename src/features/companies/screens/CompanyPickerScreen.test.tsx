@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../testing/companySteps';
 import { createCompany, createUser } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
+import { advanceTime, openPush } from '../../../testing/phoneEvents';
 import { renderSignedInApp } from '../../../testing/renderApp';
 
 const SEARCH_LABEL = 'Search name, IČO or DIČ';
@@ -74,6 +75,17 @@ it('normalizes a typed invite code and shows its refusal under the field', async
 
   expect(screen.getByRole('alert', { name: 'It has expired.' })).toBeOnTheScreen();
   expect(fakeApi.getRequests('POST /invites/accept')).toMatchObject([{ body: { code: 'K7MP4XQ2' } }]);
+});
+
+it('closes the picker sheet when a tapped push opens a screen', async () => {
+  await renderSignedInApp();
+  await pressControl(/Kaviareň Lipka/);
+  expect(await screen.findByText('Your companies')).toBeOnTheScreen();
+
+  await openPush({ type: 'low_balance', companyId: 'company-1' });
+  await advanceTime(50);
+
+  expect(await screen.findByRole('tab', { name: 'Wallet', selected: true })).toBeOnTheScreen();
 });
 
 it('offers the export of a closed company', async () => {
