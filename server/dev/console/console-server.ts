@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { MAX_REFERENCE_LENGTH } from '../../src/adapters/bank/camt-entry.js';
 import type { App } from '../../src/infrastructure/http/app.js';
 import { companyParamsSchema } from '../../src/infrastructure/http/schemas.js';
 import { signInWithVerifiedEmail } from '../../src/modules/auth/email-sign-in.js';
@@ -21,6 +22,9 @@ const PAGE_FILES = [
   { url: '/page.js', fileName: 'page.js', contentType: 'text/javascript' },
 ];
 
+/** The largest amount of a SEPA credit transfer. */
+const MAX_CREDIT_CENTS = 99_999_999_999;
+
 const participantSchema = z.object({
   dic: z
     .string()
@@ -35,8 +39,8 @@ const participantSchema = z.object({
 });
 const bankCreditSchema = z.object({
   variableSymbol: z.coerce.string(),
-  amountCents: z.int(),
-  entryReference: z.string().nullish(),
+  amountCents: z.int().min(1).max(MAX_CREDIT_CENTS),
+  entryReference: z.string().max(MAX_REFERENCE_LENGTH).nullish(),
   isReversal: z.boolean().optional(),
 });
 const identitySchema = z.object({
@@ -52,7 +56,7 @@ function setBalance({ dependencies: { db, clock } }: DevStack, companyId: string
   });
 }
 
-/** The page and the calls with which a developer plays the supplier, the bank, the tax portal and the mailbox. */
+/** The page and the calls with which a developer simulates the supplier, the bank, the tax portal and the mailbox. */
 export function createConsoleServer(getStack: () => Promise<DevStack>, resetData: () => Promise<unknown>): App {
   const app: App = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);

@@ -15,7 +15,7 @@ export function createArgumentParser<Value>(schema: z.ZodType<Value>): (text: st
   };
 }
 
-export const parseId = createArgumentParser(z.uuid());
+export const parseId = createArgumentParser(z.uuid().toLowerCase());
 
 /** Adds a command that changes data, and so requires --reason. */
 export function addRecordedCommand(program: Command, name: string): Command {

@@ -18,7 +18,7 @@ async function verifyFile({ fileStore }: Dependencies, { storageKey, sha256 }: S
 }
 
 export function registerEncryptionCommands(program: Command, { getDependencies, print }: CommandContext): void {
-  /** Prints each file on which `handleFile` rejects and goes on, then throws if there was any. Returns the file count. */
+  /** Prints each file on which `handleFile` rejects and continues, then throws if there was any. Returns the file count. */
   async function handleAllFiles(
     { db }: Dependencies,
     handleFile: (file: StoredFile) => Promise<unknown>,

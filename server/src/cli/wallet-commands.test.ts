@@ -68,7 +68,7 @@ it("resolves a closed company's refund claim when the balance is paid back", asy
   expect(await listClaims({ companyId: company.id })).toEqual([]);
 });
 
-it('charges waiting invoices when a lower fee makes them affordable', async () => {
+it('charges uncharged invoices when a lower fee makes them affordable', async () => {
   await fundWallet(server, company, 7);
   await createInvoice(server, company, { feeCharged: false });
 

@@ -1,12 +1,12 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import { parseDate } from '../../peppol/ubl/parse-values.js';
 import type { XmlElement } from '../../peppol/xml/xml-element.js';
 import type { XmlQuery } from '../../peppol/xml/xml-query.js';
 import { MalformedStatementError, type BankPayment } from './bank-statement.js';
 import { getOnlyValue, readVariableSymbol } from './variable-symbol.js';
 
 const AMOUNT_PATTERN = /^\d{1,12}(\.\d{0,2}0*)?$/;
-const MAX_REFERENCE_LENGTH = 255;
+export const MAX_REFERENCE_LENGTH = 255;
 
 interface PaymentDetail {
   reference: string | undefined;
@@ -92,7 +92,7 @@ export function readEntryPayments(query: XmlQuery, entry: XmlElement): BankPayme
   if (!isBooked || entryAmountCents === 0 || !(isCredit || isReversal)) return [];
 
   const bookingDate = readCode(query, entry, ['BookgDt/Dt', 'BookgDt/DtTm']).slice(0, 10);
-  const bookedOn = z.iso.date().safeParse(bookingDate).data ?? null;
+  const bookedOn = parseDate(bookingDate);
   const entryReference = readReference(query, entry, 'AcctSvcrRef');
   const details = query.findAll(entry, 'NtryDtls/TxDtls').map((detail) => readDetail(query, detail));
   const paymentCountsByReference = new Map<string | undefined, number>();

@@ -33,6 +33,12 @@ function readPayments(entryOptions) {
 }
 
 describe('entries', () => {
+  it.each(['0000-01-01', '2027-02-30'])('reads the booking date %s as null', (date) => {
+    const xml = buildCamtMessage([buildEntry().replace('2027-01-08', date)]);
+
+    expect(readXml(xml).payments).toMatchObject([{ amountCents: 2000, bookedOn: null }]);
+  });
+
   it.each(['camt.052', 'camt.053', 'camt.054'])('reads a booked credit from %s', (messageType) => {
     const xml = buildCamtMessage([buildEntry({ details: [buildDetail('4820193756')] })], messageType);
 

@@ -9,7 +9,7 @@ export type AuditFinding = {
   subjectId: string;
 };
 
-/** Checks what no constraint can. It is one statement, so it sees one snapshot while money keeps moving. */
+/** Checks the invariants that no constraint enforces. One statement reads one snapshot, despite concurrent writes. */
 export async function auditWallets(db: Queryable): Promise<AuditFinding[]> {
   const { rows } = await db.execute<AuditFinding>(sql`
     select c.id as "companyId", 'balance_differs_from_sum' as problem, c.id as "subjectId"

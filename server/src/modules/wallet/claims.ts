@@ -45,7 +45,7 @@ export async function reportSentPayment(
         })
         .returning(),
     );
-    const isAlreadyCredited = (await getCreditedCentsByTopUp(tx, [topUpId])).get(topUpId) === amountCents;
+    const isAlreadyCredited = (await getCreditedCentsByTopUp(tx, [topUpId])).get(claim.topUpId) === amountCents;
     return isAlreadyCredited ? getSingleRow(await resolveClaims(tx, clock, eq(claims.id, claim.id))) : claim;
   });
 }

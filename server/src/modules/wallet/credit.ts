@@ -15,7 +15,7 @@ interface Credit {
   topUpId: string | null;
 }
 
-/** Credits the amount of `entry`, whatever the top-up's amount and status, and charges the invoices that waited. */
+/** Credits the amount of `entry`, whatever the top-up's amount and status, and charges the uncharged invoices. */
 export async function creditBankEntry(
   tx: Transaction,
   clock: Clock,
@@ -35,7 +35,7 @@ export async function creditBankEntry(
 }
 
 /**
- * Returns a credited entry that may be the same payment as `entry`. Two references tell payments apart only within
+ * Returns a credited entry that may be the same payment as `entry`. Two references distinguish payments only within
  * one feed, so an equal amount and symbol in another feed, or without a reference, is a possible duplicate.
  */
 export async function findPossibleDuplicate(db: Queryable, entry: BankEntryRow): Promise<BankEntryRow | undefined> {

@@ -23,7 +23,7 @@ async function getJson(company, path) {
   return (await server.request(company.owner, 'GET', `/companies/${company.id}/${path}`)).json();
 }
 
-it('charges the oldest waiting invoices that a credit covers', async () => {
+it('charges the oldest uncharged invoices that a credit covers', async () => {
   const company = await createCompany(server, { feeCents: 10 });
   const [first, second] = await receiveInvoices(company, 3);
 
@@ -36,7 +36,7 @@ it('charges the oldest waiting invoices that a credit covers', async () => {
   ]);
 });
 
-it('reports the balance, what it covers and what waits', async () => {
+it('reports the balance, coveredInvoiceCount and unchargedCount', async () => {
   const company = await createCompany(server, { feeCents: 10 });
   await fundWallet(server, company, 25);
 
@@ -85,7 +85,7 @@ it('refuses to change or delete a transaction', async () => {
 });
 
 describe('pushes', () => {
-  it('tells owners and operators, and no processor, of a credit', async () => {
+  it('notifies owners and operators, and no processor, of a credit', async () => {
     const company = await createCompany(server);
     const members = [
       company.owner,

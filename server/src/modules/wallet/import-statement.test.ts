@@ -96,6 +96,33 @@ it('credits a second payment with the same symbol', async () => {
   expect(await getOutcome()).toEqual({ balanceCents: 4000, claimReasons: [] });
 });
 
+it('credits a payment that another feed reported first without its symbol', async () => {
+  await postBankCredit(server, { ...credit, variableSymbol: '' }, 'camt.053');
+
+  await postBankCredit(server, credit);
+
+  expect(await getOutcome()).toEqual({ balanceCents: 2000, claimReasons: [] });
+});
+
+describe('a reference that the bank reuses for another amount', () => {
+  beforeEach(async () => {
+    await postBankCredit(server, credit);
+    await postBankCredit(server, { ...credit, amountCents: 3000 });
+  });
+
+  it('opens one claim, also when it is reported again', async () => {
+    await postBankCredit(server, { ...credit, amountCents: 3000 });
+
+    expect(await getOutcome()).toEqual({ balanceCents: 2000, claimReasons: ['possible_duplicate'] });
+  });
+
+  it('is credited when an administrator attaches its claim', async () => {
+    await attachOpenClaim();
+
+    expect(await getOutcome()).toEqual({ balanceCents: 5000, claimReasons: [] });
+  });
+});
+
 describe('opens a claim instead of crediting', () => {
   it.each([
     ['no_matching_symbol', { variableSymbol: '123' }],

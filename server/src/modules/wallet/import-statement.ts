@@ -1,19 +1,18 @@
 import { createHash } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { readCamt } from '../../adapters/bank/read-camt.js';
 import type { Dependencies } from '../../dependencies.js';
-import { getSingleRow, type Transaction } from '../../infrastructure/database/database.js';
+import type { Transaction } from '../../infrastructure/database/database.js';
 import { getLocalDate, type Clock } from '../../infrastructure/time.js';
 import { getCompanyForUpdate } from '../companies/company-rows.js';
 import type { CompanyRow } from '../companies/tables.js';
-import { resolveClaims } from './claims.js';
+import { saveBankEntry, type NewBankEntry, type SavedBankEntry } from './bank-entries.js';
 import { creditBankEntry, findPossibleDuplicate } from './credit.js';
-import { bankEntries, claims, topUps, type BankEntryRow, type ClaimRow } from './tables.js';
+import { claims, topUps, type ClaimRow } from './tables.js';
 
 export const MAX_STATEMENT_BYTES = 20 * 1024 * 1024;
 
 type Outcome = 'credited' | 'claimed' | 'repeated';
-type NewBankEntry = Omit<BankEntryRow, 'id'>;
 
 export type ImportResult = Record<`${Outcome | 'ignored'}Count`, number>;
 
@@ -29,7 +28,7 @@ async function findRecipientForUpdate(tx: Transaction, variableSymbol: string | 
 
 async function getClaimReason(
   tx: Transaction,
-  entry: BankEntryRow,
+  { entry, isReferenceReused }: SavedBankEntry,
   recipient: Recipient | undefined,
   isCreditingFeed: boolean,
 ): Promise<ClaimRow['reason'] | null> {
@@ -38,21 +37,7 @@ async function getClaimReason(
   if (!recipient) return 'no_matching_symbol';
   if (recipient.company.status === 'closed') return 'company_closed';
   if (!isCreditingFeed) return 'not_in_crediting_feed';
-  return (await findPossibleDuplicate(tx, entry)) ? 'possible_duplicate' : null;
-}
-
-/** Another feed can report a payment first. Its claim then gives way to the crediting feed's report. */
-async function takeOverClaimedEntry(
-  tx: Transaction,
-  clock: Clock,
-  newEntry: NewBankEntry,
-): Promise<BankEntryRow | undefined> {
-  const { id } = getSingleRow(
-    await tx.select().from(bankEntries).where(eq(bankEntries.deduplicationKey, newEntry.deduplicationKey)),
-  );
-  const isAwaitingCreditingFeed = and(eq(claims.bankEntryId, id), eq(claims.reason, 'not_in_crediting_feed'));
-  const [claim] = await resolveClaims(tx, clock, isAwaitingCreditingFeed);
-  return claim && getSingleRow(await tx.update(bankEntries).set(newEntry).where(eq(bankEntries.id, id)).returning());
+  return isReferenceReused || (await findPossibleDuplicate(tx, entry)) ? 'possible_duplicate' : null;
 }
 
 async function recordPayment(
@@ -62,11 +47,11 @@ async function recordPayment(
   isCreditingFeed: boolean,
 ): Promise<Outcome> {
   const recipient = await findRecipientForUpdate(tx, newEntry.variableSymbol);
-  const [insertedEntry] = await tx.insert(bankEntries).values(newEntry).onConflictDoNothing().returning();
-  const entry = insertedEntry ?? (isCreditingFeed ? await takeOverClaimedEntry(tx, clock, newEntry) : undefined);
-  if (!entry) return 'repeated';
+  const savedEntry = await saveBankEntry(tx, clock, newEntry, isCreditingFeed);
+  if (!savedEntry) return 'repeated';
 
-  const reason = await getClaimReason(tx, entry, recipient, isCreditingFeed);
+  const { entry } = savedEntry;
+  const reason = await getClaimReason(tx, savedEntry, recipient, isCreditingFeed);
   if (reason) {
     const { id: bankEntryId, bookedOn: paidOn, amountCents } = entry;
     const claim = { reason, companyId: recipient?.company.id ?? null, paidOn, amountCents, createdAt: clock.now() };

@@ -21,7 +21,7 @@ export async function appendToLedger(
 ): Promise<void> {
   if (entries.length === 0) return;
 
-  // Ordered IDs keep a credit ahead of the fees that it pays within the same millisecond.
+  // Time-ordered IDs sort a credit before the fees that it pays within the same millisecond.
   const rows = entries.map((entry) => ({ ...entry, id: createOrderedId() }));
   await tx.execute(sql`
     insert into ${walletTransactions} (company_id, created_at, id, type, amount_cents, invoice_id, top_up_id, bank_entry_id)

@@ -7,7 +7,7 @@ import { requirePermission } from '../companies/permissions.js';
 import { reportSentPayment } from './claims.js';
 import * as schemas from './schemas.js';
 import { describeTopUp, listTopUps } from './top-up-responses.js';
-import { cancelTopUp, createTopUp, requireTopUpPermission } from './top-ups.js';
+import { cancelTopUp, createTopUpAsUser, requireTopUpPermission } from './top-ups.js';
 import { getWallet, listWalletTransactions } from './wallet.js';
 
 const companyPageRequest = { params: companyParamsSchema, querystring: pageQuerySchema };
@@ -50,8 +50,7 @@ export function registerTopUpRoutes(app: App, dependencies: Dependencies): void 
     '/topups',
     { schema: { headers, body: schemas.newTopUpSchema, response: { 201: schemas.topUpSchema } } },
     async ({ userId, headers, body }, reply) => {
-      await requirePermission(db, userId, body.companyId, 'topUp');
-      const topUp = await createTopUp(db, clock, body, headers['idempotency-key']);
+      const topUp = await createTopUpAsUser(db, clock, userId, body, headers['idempotency-key']);
       return reply.status(201).send(await describeTopUp(dependencies, topUp));
     },
   );

@@ -1,8 +1,9 @@
-import { and, desc, eq, inArray, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, inArray, sum } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { getSingleRow, type Queryable } from '../../infrastructure/database/database.js';
 import { createPage, type Page, type PageQuery } from '../../infrastructure/http/pagination.js';
 import { encodePayBySquare } from '../../peppol/payments/pay-by-square.js';
+import { isOlderThanCursor } from './cursor-condition.js';
 import type { TopUp, TopUpSummary } from './schemas.js';
 import { claims, topUps, walletTransactions, type TopUpRow } from './tables.js';
 
@@ -47,9 +48,7 @@ export async function listTopUps(
   const rows = await db
     .select()
     .from(topUps)
-    .where(
-      and(eq(topUps.companyId, companyId), cursor && sql`(${createdAt}, ${id}) < (${cursor.timestamp}, ${cursor.id})`),
-    )
+    .where(and(eq(topUps.companyId, companyId), isOlderThanCursor(topUps, cursor)))
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
 

@@ -53,6 +53,18 @@ describe('creation', () => {
     );
   });
 
+  it('leaves no awaiting top-up on a company that is closed concurrently', async () => {
+    const company = await createCompany(server);
+
+    await Promise.all([
+      server.request(company.owner, 'DELETE', `/companies/${company.id}`),
+      ...[1000, 2000, 3000].map((amountCents) => postTopUp(company, amountCents)),
+    ]);
+
+    const { items } = (await server.request(company.owner, 'GET', `/companies/${company.id}/topups`)).json();
+    expect(items.map(({ status }) => status)).not.toContain('awaiting');
+  });
+
   it('refuses an Idempotency-Key that belongs to another amount', async () => {
     const company = await createCompany(server);
     await postTopUp(company, 2000, { 'idempotency-key': 'key-1' });

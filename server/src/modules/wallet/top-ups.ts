@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { and, eq, lte } from 'drizzle-orm';
-import type { Queryable } from '../../infrastructure/database/database.js';
+import type { Database, Queryable } from '../../infrastructure/database/database.js';
 import { ApiError, NotFoundError } from '../../infrastructure/http/api-error.js';
 import type { Clock } from '../../infrastructure/time.js';
+import { getCompanyForUpdate } from '../companies/company-rows.js';
 import { requirePermission, type Permission } from '../companies/permissions.js';
 import type { NewTopUp } from './schemas.js';
 import { topUps, type TopUpRow } from './tables.js';
@@ -53,6 +54,21 @@ export async function createTopUp(
   return earlierTopUp;
 }
 
+/** Checks the permission under the company lock, so that no top-up is added while the company is removed or closed. */
+export function createTopUpAsUser(
+  db: Database,
+  clock: Clock,
+  userId: string,
+  newTopUp: NewTopUp,
+  idempotencyKey?: string,
+): Promise<TopUpRow> {
+  return db.transaction(async (tx) => {
+    await getCompanyForUpdate(tx, newTopUp.companyId);
+    await requirePermission(tx, userId, newTopUp.companyId, 'topUp');
+    return createTopUp(tx, clock, newTopUp, idempotencyKey);
+  });
+}
+
 export async function getTopUp(db: Queryable, topUpId: string): Promise<TopUpRow> {
   const [topUp] = await db.select().from(topUps).where(eq(topUps.id, topUpId));
   if (!topUp) throw new NotFoundError('top-up', topUpId);
@@ -70,7 +86,7 @@ export async function requireTopUpPermission(
   return topUp;
 }
 
-/** Cancelling only stops the waiting: a payment that arrives later is still credited. */
+/** Cancelling changes only the status: a payment that arrives later is still credited. */
 export async function cancelTopUp(db: Queryable, topUpId: string): Promise<TopUpRow> {
   await db
     .update(topUps)

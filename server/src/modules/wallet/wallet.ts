@@ -1,10 +1,11 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { getSingleRow, type Queryable } from '../../infrastructure/database/database.js';
 import { createPage, type Page, type PageQuery } from '../../infrastructure/http/pagination.js';
 import { isBalanceLow } from '../companies/company-rows.js';
 import { companies } from '../companies/tables.js';
 import { countUnchargedInvoices } from '../invoices/uncharged-invoices.js';
 import { invoices } from '../invoices/tables.js';
+import { isOlderThanCursor } from './cursor-condition.js';
 import { getAffordableInvoiceCount } from './fees.js';
 import type { Wallet, WalletTransaction } from './schemas.js';
 import { walletTransactions } from './tables.js';
@@ -31,12 +32,7 @@ export async function listWalletTransactions(
     .select({ transaction: walletTransactions, supplierName: invoices.supplierName, invoiceNumber: invoices.number })
     .from(walletTransactions)
     .leftJoin(invoices, eq(invoices.id, walletTransactions.invoiceId))
-    .where(
-      and(
-        eq(walletTransactions.companyId, companyId),
-        cursor && sql`(${createdAt}, ${id}) < (${cursor.timestamp}, ${cursor.id})`,
-      ),
-    )
+    .where(and(eq(walletTransactions.companyId, companyId), isOlderThanCursor(walletTransactions, cursor)))
     .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
 
