@@ -3,13 +3,13 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { onlineManager, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
-import { useColors } from '../theme/useColors';
+import { View } from 'react-native';
 import { useGutter } from '../theme/useGutter';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useRefreshControl } from './useRefreshControl';
 
 // A new row must appear at the top instead of above the visible area.
 const SCROLL_ANCHORING = { disabled: true };
@@ -43,7 +43,7 @@ function NextPageStatus({ query, onLoad }: { query: UseInfiniteQueryResult; onLo
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
   const { query, header, emptyContent, isRefreshing, onRefresh, ...listProps } = props;
   const { t } = useTranslation();
-  const colors = useColors();
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
   const gutter = useGutter();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
@@ -67,15 +67,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.link}
-          colors={[colors.link]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <>
           {header}

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/useColors';
 import { useGutter } from '../theme/useGutter';
 import { BottomBar } from './BottomBar';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { useRefreshControl } from './useRefreshControl';
 
 const BOTTOM_PADDING = 16;
 
@@ -28,6 +29,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const { contentRef, scrollViewProps } = useFocusedInputScroll();
+  const refreshControl = useRefreshControl(props.isRefreshing ?? false, onRefresh);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = BOTTOM_PADDING + (footer || hasTabBar ? 0 : insets.bottom);
 
@@ -48,17 +50,7 @@ export function Screen(props: ScreenProps): ReactElement {
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={props.isRefreshing ?? false}
-                onRefresh={onRefresh}
-                tintColor={colors.link}
-                colors={[colors.link]}
-                progressBackgroundColor={colors.surface}
-              />
-            )
-          }
+          refreshControl={refreshControl}
         >
           <View
             ref={contentRef}
