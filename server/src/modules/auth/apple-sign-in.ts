@@ -48,7 +48,7 @@ export async function signInWithApple(dependencies: Dependencies, signIn: AppleS
   return tokenPair;
 }
 
-/** Ends the sessions that an Apple ID started before its revocation, so a repeated notification spares later ones. */
+/** Ends the sessions that an Apple ID started before its revocation, so a repeated notification keeps later ones. */
 export async function handleAppleNotification(
   { db, appleIdentityProvider }: Dependencies,
   payload: string,

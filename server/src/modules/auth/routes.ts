@@ -2,15 +2,22 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import type { App } from '../../infrastructure/http/app.js';
+import { getBearerToken } from '../../infrastructure/http/authentication.js';
 import { getRequestLanguage } from '../../infrastructure/http/language.js';
 import { noContentSchema } from '../../infrastructure/http/schemas.js';
 import { codeSentSchema, emailCodeAttemptSchema, emailCodeRequestSchema } from '../users/schemas.js';
-import { refreshSession, revokeSession } from '../users/session-tokens.js';
+import { refreshSession, revokeSessionByAccessToken, revokeSessionByRefreshToken } from '../users/session-tokens.js';
 import { signInWithApple } from './apple-sign-in.js';
 import { sendSignInCode, signInWithVerifiedEmail, verifySignInCode, type SignInClient } from './email-sign-in.js';
 import { signInWithGoogle } from './google-sign-in.js';
 import { createNonce } from './nonces.js';
-import { appleSignInSchema, googleSignInSchema, refreshTokenBodySchema, tokenPairSchema } from './schemas.js';
+import {
+  appleSignInSchema,
+  googleSignInSchema,
+  refreshTokenBodySchema,
+  signOutBodySchema,
+  tokenPairSchema,
+} from './schemas.js';
 
 function getSignInClient(request: FastifyRequest): SignInClient {
   return { language: getRequestLanguage(request), clientAddress: request.ip };
@@ -50,9 +57,11 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
 
   app.post(
     '/auth/sign-out',
-    { schema: { body: refreshTokenBodySchema, response: { 204: noContentSchema } } },
-    async ({ body }, reply) => {
-      await revokeSession(db, body.refreshToken);
+    { schema: { body: signOutBodySchema, response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      const refreshToken = request.body?.refreshToken;
+      if (refreshToken === undefined) await revokeSessionByAccessToken(dependencies, getBearerToken(request));
+      else await revokeSessionByRefreshToken(db, refreshToken);
       return reply.status(204).send();
     },
   );

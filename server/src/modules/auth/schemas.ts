@@ -9,6 +9,11 @@ export const tokenPairSchema = z
 
 export const refreshTokenBodySchema = z.object({ refreshToken: z.string() });
 
+export const signOutBodySchema = refreshTokenBodySchema
+  .partial()
+  .nullish()
+  .describe('Without refreshToken, the bearer token identifies the session.');
+
 export const googleSignInSchema = z.object({ identityToken: tokenSchema, emailCode: emailCodeSchema.optional() });
 
 export const appleSignInSchema = googleSignInSchema.extend({ authorizationCode: tokenSchema, nonce: tokenSchema });

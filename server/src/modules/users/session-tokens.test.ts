@@ -98,6 +98,18 @@ describe('signing out', () => {
     expect(await server.db.$count(devices, eq(devices.id, device.id))).toBe(0);
   });
 
+  it.each([undefined, {}])('revokes the session of the access token when the body is %j', async (body) => {
+    const tokenPair = await signInByEmail(server);
+
+    await server.request(null, 'POST', '/auth/sign-out', body, { authorization: `Bearer ${tokenPair.accessToken}` });
+
+    expect(await getRefreshStatus(tokenPair)).toBe(401);
+  });
+
+  it('answers 401 without either token', async () => {
+    expect((await server.request(null, 'POST', '/auth/sign-out')).statusCode).toBe(401);
+  });
+
   it('keeps the other sessions of the user', async () => {
     const email = createEmailAddress();
     const [phone, tablet] = [await signInByEmail(server, email), await signInByEmail(server, email)];

@@ -45,7 +45,7 @@ export async function startSession(
 }
 
 /**
- * Accepts the token that was used last and every successor issued for it, so a lost response signs nobody out.
+ * Accepts the token that was used last and every successor issued for it, so a lost response keeps the session.
  * Any other token of the session means that two parties hold it, and revokes the session.
  */
 export async function refreshSession(dependencies: Dependencies, refreshToken: string): Promise<TokenPair> {
@@ -75,12 +75,21 @@ export async function refreshSession(dependencies: Dependencies, refreshToken: s
 }
 
 /** Accepts any token of the session, and does nothing for an unknown one. */
-export async function revokeSession(db: Queryable, refreshToken: string): Promise<void> {
+export async function revokeSessionByRefreshToken(db: Queryable, refreshToken: string): Promise<void> {
   const sessionIds = db
     .select({ id: refreshTokens.sessionId })
     .from(refreshTokens)
     .where(eq(refreshTokens.tokenHash, hashRefreshToken(refreshToken)));
   await db.delete(sessions).where(inArray(sessions.id, sessionIds));
+}
+
+export async function revokeSessionByAccessToken(
+  { db, accessTokens }: Dependencies,
+  accessToken: string,
+): Promise<void> {
+  const caller = await accessTokens.verify(accessToken);
+  if (!caller) throw new ApiError(401, 'unauthenticated', 'refreshToken is missing, and the access token is not valid');
+  await db.delete(sessions).where(eq(sessions.id, caller.sessionId));
 }
 
 export async function deleteExpiredSessions(db: Queryable, clock: Clock): Promise<void> {
