@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { openTab, pressButton } from './support/companySteps';
 import { addMember, createCompany, openAppAs, sendInvoice } from './support/factories';
 
-test('a sole owner hands over one company, closes the other and deletes the account', async ({ page }) => {
+test('a sole owner transfers one company, closes the other and deletes the account', async ({ page }) => {
   const continuedCompany = await createCompany();
   const { owner } = continuedCompany;
   const successor = await addMember(continuedCompany, 'operator');

@@ -54,9 +54,9 @@ test('account deletion', async ({ page, t, capture }) => {
 
   await pressButton(page, t('settings:deletion.title'));
   await capture('account-deletion-blocked', { isFilled: true });
-  await page.getByRole('button', { name: t('settings:deletion.handOver') }).click();
+  await page.getByRole('button', { name: t('settings:deletion.transferOwnership') }).click();
   await expect(page.getByText(successor.email)).toBeVisible();
-  await capture('account-deletion-hand-over');
+  await capture('account-deletion-ownership-transfer');
   await page.getByText(successor.email).click();
   await capture('promotion-dialog');
   await pressButton(page, t('common:promotion.confirm'));

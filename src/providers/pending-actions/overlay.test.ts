@@ -71,7 +71,7 @@ describe('overlaySummary', () => {
   });
 
   it('equals the summary of the overlaid rows after any sequence of toggles', () => {
-    const summarize = (invoices) => {
+    const buildSummary = (invoices) => {
       const unpaid = invoices.filter(({ paymentStatus }) => paymentStatus === 'unpaid');
       const overdue = unpaid.filter(({ isOverdue }) => isOverdue);
       const sumCents = (rows, currency) =>
@@ -105,8 +105,8 @@ describe('overlaySummary', () => {
           }
           const overlay = createOverlay(...changes);
 
-          expect(overlaySummary(summarize(invoices), 'company-1', overlay)).toEqual(
-            summarize(invoices.map((invoice) => overlayInvoice(invoice, overlay))),
+          expect(overlaySummary(buildSummary(invoices), 'company-1', overlay)).toEqual(
+            buildSummary(invoices.map((invoice) => overlayInvoice(invoice, overlay))),
           );
         },
       ),

@@ -114,21 +114,21 @@ function compareNewestFirst(first: InvoiceListItem, second: InvoiceListItem): nu
 function addToSummary(summary: InvoiceSummary, unpaidInvoice: Invoice, sign: 1 | -1): InvoiceSummary {
   const { currency, payableCents, isOverdue } = unpaidInvoice;
   // The summary may already include the same change by a colleague; the refetch after the write corrects that.
-  const add = (value: number, amount: number): number => Math.max(0, value + sign * amount);
+  const applyDelta = (value: number, amount: number): number => Math.max(0, value + sign * amount);
   const amountCents = payableCents ?? 0;
   const isNewCurrency = currency !== null && summary.totals.every((total) => total.currency !== currency);
   const totals = isNewCurrency ? [...summary.totals, { currency, unpaidCents: 0, overdueCents: 0 }] : summary.totals;
 
   return {
     ...summary,
-    unpaidCount: add(summary.unpaidCount, 1),
-    overdueCount: add(summary.overdueCount, isOverdue ? 1 : 0),
+    unpaidCount: applyDelta(summary.unpaidCount, 1),
+    overdueCount: applyDelta(summary.overdueCount, isOverdue ? 1 : 0),
     totals: totals.map((total) =>
       total.currency === currency
         ? {
             currency,
-            unpaidCents: add(total.unpaidCents, amountCents),
-            overdueCents: add(total.overdueCents, isOverdue ? amountCents : 0),
+            unpaidCents: applyDelta(total.unpaidCents, amountCents),
+            overdueCents: applyDelta(total.overdueCents, isOverdue ? amountCents : 0),
           }
         : total,
     ),

@@ -21,7 +21,10 @@ interface ExportActionsProps {
 export function ExportActions({ companyId, queryString, summary }: ExportActionsProps): ReactElement {
   const { t } = useTranslation('export');
   const { files } = useServices();
-  const { progressPercent, archive, error, start, cancel, shareFile } = useArchiveExport(companyId, queryString);
+  const { progressPercent, archive, error, startExport, cancelExport, shareFile } = useArchiveExport(
+    companyId,
+    queryString,
+  );
   const errorMessage = error ? `${t('failed')} ${getErrorMessage(error)}` : undefined;
   useAnnouncement(errorMessage);
 
@@ -29,7 +32,7 @@ export function ExportActions({ companyId, queryString, summary }: ExportActions
     if ((await files.saveFile(file)) === 'saved') showToast({ message: t('saved'), tone: 'success' });
   }
 
-  if (progressPercent !== null) return <ExportProgress percent={progressPercent} onCancel={cancel} />;
+  if (progressPercent !== null) return <ExportProgress percent={progressPercent} onCancel={cancelExport} />;
 
   // An archive that predates a new invoice is not offered again.
   if (archive && archive.summary.invoiceCount === summary?.invoiceCount) {
@@ -60,7 +63,7 @@ export function ExportActions({ companyId, queryString, summary }: ExportActions
         icon="share-outline"
         label={t('share')}
         disabled={!summary}
-        onPress={() => summary && start(summary)}
+        onPress={() => summary && startExport(summary)}
       />
     </>
   );

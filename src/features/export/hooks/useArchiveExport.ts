@@ -17,8 +17,8 @@ interface ArchiveExport {
   /** The last downloaded archive, with the summary that described it. */
   archive: { file: LocalFile; summary: ExportSummary } | null;
   error: Error | null;
-  start: (summary: ExportSummary) => void;
-  cancel: () => void;
+  startExport: (summary: ExportSummary) => void;
+  cancelExport: () => void;
   shareFile: (file: LocalFile) => void;
 }
 
@@ -51,14 +51,14 @@ export function useArchiveExport(companyId: string, queryString: string): Archiv
     files.shareFiles([file]).catch(showErrorToast);
   }
 
-  function start(summary: ExportSummary): void {
+  function startExport(summary: ExportSummary): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     setProgressPercent(0);
     download.mutate({ summary, signal: controllerRef.current.signal }, { onSuccess: shareFile });
   }
 
-  function cancel(): void {
+  function cancelExport(): void {
     download.reset();
     controllerRef.current?.abort();
   }
@@ -67,8 +67,8 @@ export function useArchiveExport(companyId: string, queryString: string): Archiv
     progressPercent: download.isPending ? progressPercent : null,
     archive: download.isSuccess ? { file: download.data, summary: download.variables.summary } : null,
     error: download.error,
-    start,
-    cancel,
+    startExport,
+    cancelExport,
     shareFile,
   };
 }

@@ -11,7 +11,7 @@ interface InvoicePdf {
   /** The download failed, or the viewer could not draw the file. */
   hasFailed: boolean;
   reportViewerError: () => void;
-  retry: () => void;
+  reloadPdf: () => void;
 }
 
 /** Provides the cached PDF, downloading it on the first open. */
@@ -34,11 +34,11 @@ export function useInvoicePdf(invoice: InvoiceDetail): InvoicePdf {
   });
   const reportViewerError = useCallback(() => setHasViewerError(true), []);
 
-  function retry(): void {
+  function reloadPdf(): void {
     if (hasViewerError) setViewerErrorCount(viewerErrorCount + 1);
     else void refetch();
     setHasViewerError(false);
   }
 
-  return { file, hasFailed: hasViewerError || (isError && !file), reportViewerError, retry };
+  return { file, hasFailed: hasViewerError || (isError && !file), reportViewerError, reloadPdf };
 }

@@ -8,7 +8,7 @@ import type { Invoice } from '../invoiceTypes';
 const QUERY_KEY = queryKeys.getOpenedPaymentKey();
 
 interface OpenedPayment {
-  /** The invoice that was handed to a bank app and that the user has not been asked about yet. */
+  /** The invoice that was opened in a bank app and that the user has not been asked about yet. */
   openedInvoice: Invoice | null;
   /** Calls openLink, which resolves to whether another app took the link, and returns its result. */
   trackOpening: (invoice: Invoice, openLink: () => Promise<boolean>) => Promise<boolean>;

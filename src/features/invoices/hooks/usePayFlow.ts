@@ -34,10 +34,10 @@ export interface PayFlow {
   confirmation: PayConfirmation | null;
   sheetContent: PaymentSheetContent | null;
   isBusy: boolean;
-  start: (invoice: InvoiceDetail, destination: Destination) => void;
-  confirm: (confirmation: PayConfirmation, option: PaymentOption) => void;
+  startPayment: (invoice: InvoiceDetail, destination: Destination) => void;
+  confirmPayment: (confirmation: PayConfirmation, option: PaymentOption) => void;
   openInAnyApp: (invoice: PayableInvoice, link: string) => void;
-  close: () => void;
+  closeSheet: () => void;
 }
 
 /** Refetches the invoice, asks about its warnings, then opens a bank app or the payment sheet. */
@@ -74,7 +74,7 @@ export function usePayFlow(): PayFlow {
     setStep('sheet');
   }
 
-  async function pay({ invoice, destination }: PayConfirmation, option: PaymentOption): Promise<void> {
+  async function openDestination({ invoice, destination }: PayConfirmation, option: PaymentOption): Promise<void> {
     setStep('idle');
     if (destination === 'sheet') return showSheet({ invoice, option, reason: null });
 
@@ -87,7 +87,7 @@ export function usePayFlow(): PayFlow {
     if (!wasOpened) showSheet({ invoice, option, reason: 'no_bank_app' });
   }
 
-  async function checkAndPay(shownInvoice: InvoiceDetail, destination: Destination): Promise<void> {
+  async function checkLatestInvoice(shownInvoice: InvoiceDetail, destination: Destination): Promise<void> {
     const invoice = await getLatestInvoice(shownInvoice);
     if (!navigation.isFocused()) return;
     if (!isPayable(invoice)) {
@@ -98,7 +98,7 @@ export function usePayFlow(): PayFlow {
     }
 
     const request = { invoice, destination, warnings: getPaymentWarnings(t, invoice, userId) };
-    if (request.warnings.length === 0) return pay(request, getFullPayment(invoice));
+    if (request.warnings.length === 0) return openDestination(request, getFullPayment(invoice));
     setConfirmation(request);
     setStep('confirmation');
   }
@@ -108,12 +108,12 @@ export function usePayFlow(): PayFlow {
     confirmation,
     sheetContent,
     isBusy: isPending,
-    start: (invoice, destination) => runTask(() => checkAndPay(invoice, destination)),
-    confirm: (request, option) => runTask(() => pay(request, option)),
+    startPayment: (invoice, destination) => runTask(() => checkLatestInvoice(invoice, destination)),
+    confirmPayment: (request, option) => runTask(() => openDestination(request, option)),
     openInAnyApp: (invoice, link) => {
       setStep('idle');
       runTask(() => trackOpening(invoice, () => bankLink.openInAnyApp(link).then(() => true)));
     },
-    close: () => setStep('idle'),
+    closeSheet: () => setStep('idle'),
   };
 }

@@ -22,7 +22,7 @@ export function InvoiceDetailScreen({ route }: RootScreenProps<'InvoiceDetail'>)
   const { data: invoice } = query;
 
   const payBar = invoice && isReadable(invoice) && permissions.canPay && (
-    <PayBar invoice={invoice} isBusy={payFlow.isBusy} onPay={() => payFlow.start(invoice, 'bankApp')} />
+    <PayBar invoice={invoice} isBusy={payFlow.isBusy} onPay={() => payFlow.startPayment(invoice, 'bankApp')} />
   );
 
   return (
@@ -34,7 +34,7 @@ export function InvoiceDetailScreen({ route }: RootScreenProps<'InvoiceDetail'>)
           {(loadedInvoice) => (
             <InvoiceDetailContent
               invoice={loadedInvoice}
-              onShowQrCode={permissions.canPay ? () => payFlow.start(loadedInvoice, 'sheet') : undefined}
+              onShowQrCode={permissions.canPay ? () => payFlow.startPayment(loadedInvoice, 'sheet') : undefined}
             />
           )}
         </QueryState>

@@ -13,12 +13,12 @@ import type { InvoiceDetail } from '../invoiceTypes';
 
 function PdfContent({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { PdfViewer } = useServices();
-  const { file, hasFailed, reportViewerError, retry } = useInvoicePdf(invoice);
+  const { file, hasFailed, reportViewerError, reloadPdf } = useInvoicePdf(invoice);
 
   return (
     <Screen header={<InvoiceHeader invoice={invoice} />} isScrollable={hasFailed}>
       {hasFailed ? (
-        <PdfFallback invoiceId={invoice.id} onRetry={retry} />
+        <PdfFallback invoiceId={invoice.id} onRetry={reloadPdf} />
       ) : (
         <View className="flex-1 justify-center bg-muted">
           {file ? (

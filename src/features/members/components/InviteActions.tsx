@@ -22,7 +22,7 @@ export function InviteActions({ invite, onDone }: InviteActionsProps): ReactElem
   const revocation = useRevokeInvite(companyId);
   const isBusy = resending.isPending || revocation.isPending;
 
-  function finishWith(message: string): void {
+  function reportSuccess(message: string): void {
     showToast({ message, tone: 'success' });
     onDone();
   }
@@ -30,7 +30,7 @@ export function InviteActions({ invite, onDone }: InviteActionsProps): ReactElem
   function resendInvite(): void {
     resending.mutate(
       { email, role },
-      { onSuccess: () => finishWith(t('invite.sent', { email })), onError: showErrorToast },
+      { onSuccess: () => reportSuccess(t('invite.sent', { email })), onError: showErrorToast },
     );
   }
 
@@ -42,7 +42,8 @@ export function InviteActions({ invite, onDone }: InviteActionsProps): ReactElem
       cancelLabel: t('revoke.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate(id, { onSuccess: () => finishWith(t('revoke.done')), onError: showErrorToast });
+    if (isConfirmed)
+      revocation.mutate(id, { onSuccess: () => reportSuccess(t('revoke.done')), onError: showErrorToast });
   }
 
   return (

@@ -23,7 +23,7 @@ export function MemberForm({ companyId, member, onDone }: MemberFormProps): Reac
   const [role, setRole] = useState(member.role);
   const { userId, email } = member;
 
-  function finishWith(message: string): void {
+  function reportSuccess(message: string): void {
     showToast({ message, tone: 'success' });
     onDone();
   }
@@ -37,7 +37,7 @@ export function MemberForm({ companyId, member, onDone }: MemberFormProps): Reac
         confirmLabel: t('common:promotion.confirm'),
       }));
     if (!isConfirmed) return;
-    roleChange.mutate({ userId, role }, { onSuccess: () => finishWith(t('roleChanged')), onError: showErrorToast });
+    roleChange.mutate({ userId, role }, { onSuccess: () => reportSuccess(t('roleChanged')), onError: showErrorToast });
   }
 
   async function removeMember(): Promise<void> {
@@ -47,7 +47,8 @@ export function MemberForm({ companyId, member, onDone }: MemberFormProps): Reac
       confirmLabel: t('remove.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(userId, { onSuccess: () => finishWith(t('remove.done')), onError: showErrorToast });
+    if (isConfirmed)
+      removal.mutate(userId, { onSuccess: () => reportSuccess(t('remove.done')), onError: showErrorToast });
   }
 
   return (

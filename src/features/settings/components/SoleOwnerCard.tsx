@@ -10,11 +10,11 @@ import { Row } from '../../../shared/ui/Row';
 
 interface SoleOwnerCardProps {
   company: Schemas['Company'];
-  onHandOver: () => void;
+  onTransferOwnership: () => void;
 }
 
 /** A company that blocks the deletion of the account, with both ways to resolve it. */
-export function SoleOwnerCard({ company, onHandOver }: SoleOwnerCardProps): ReactElement {
+export function SoleOwnerCard({ company, onTransferOwnership }: SoleOwnerCardProps): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { id: companyId, name } = company;
@@ -31,9 +31,9 @@ export function SoleOwnerCard({ company, onHandOver }: SoleOwnerCardProps): Reac
         <Button
           variant="tint"
           size="small"
-          label={t('deletion.handOver')}
-          aria-label={`${t('deletion.handOver')}: ${name}`}
-          onPress={onHandOver}
+          label={t('deletion.transferOwnership')}
+          aria-label={`${t('deletion.transferOwnership')}: ${name}`}
+          onPress={onTransferOwnership}
           className="min-w-[45%] grow"
         />
         <Button

@@ -21,7 +21,7 @@ it('blocks the deletion for a sole owner', async () => {
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 
-it('offers the full export and the deletion after a hand-over', async () => {
+it('offers the full export and the deletion after an ownership transfer', async () => {
   fakeApi.setRoute('PATCH /companies/company-1/members/user-2', () =>
     fakeApi.setRoute('GET /companies', { items: [createCompany({ isSoleOwner: false })] }),
   );

@@ -14,7 +14,7 @@ import { Text } from '../../../shared/ui/Text';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useDeleteAccount } from '../api/settingsMutations';
 import { FinalExports } from '../components/FinalExports';
-import { HandOverList } from '../components/HandOverList';
+import { OwnerCandidateList } from '../components/OwnerCandidateList';
 import { SoleOwnerCard } from '../components/SoleOwnerCard';
 
 export function DeleteAccountScreen(): ReactElement {
@@ -22,8 +22,8 @@ export function DeleteAccountScreen(): ReactElement {
   const confirm = useConfirm();
   const deletion = useDeleteAccount();
   const companies = useQuery({ ...getCompaniesQuery(useApi()), refetchOnMount: 'always' }).data?.items ?? [];
-  const [handOverCompanyId, setHandOverCompanyId] = useState<string | null>(null);
-  const closeSheet = (): void => setHandOverCompanyId(null);
+  const [transferCompanyId, setTransferCompanyId] = useState<string | null>(null);
+  const closeSheet = (): void => setTransferCompanyId(null);
 
   const blockingCompanies = companies.filter(({ isSoleOwner, status }) => isSoleOwner && status !== 'closed');
   const exportableCompanies = companies.filter(({ status }) => status !== 'pending_registration');
@@ -66,11 +66,15 @@ export function DeleteAccountScreen(): ReactElement {
       </Card>
       {isBlocked && <SectionLabel label={t('deletion.companiesTitle')} />}
       {blockingCompanies.map((company) => (
-        <SoleOwnerCard key={company.id} company={company} onHandOver={() => setHandOverCompanyId(company.id)} />
+        <SoleOwnerCard
+          key={company.id}
+          company={company}
+          onTransferOwnership={() => setTransferCompanyId(company.id)}
+        />
       ))}
       {!isBlocked && exportableCompanies.length > 0 && <FinalExports companies={exportableCompanies} />}
-      <Sheet isOpen={handOverCompanyId !== null} onClose={closeSheet} title={t('deletion.newOwner')}>
-        {handOverCompanyId !== null && <HandOverList companyId={handOverCompanyId} onHandedOver={closeSheet} />}
+      <Sheet isOpen={transferCompanyId !== null} onClose={closeSheet} title={t('deletion.newOwner')}>
+        {transferCompanyId !== null && <OwnerCandidateList companyId={transferCompanyId} onPromoted={closeSheet} />}
       </Sheet>
     </Screen>
   );

@@ -22,11 +22,11 @@ export function PdfCard({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const { PdfViewer } = useServices();
-  const { file, hasFailed, reportViewerError, retry } = useInvoicePdf(invoice);
+  const { file, hasFailed, reportViewerError, reloadPdf } = useInvoicePdf(invoice);
   const { fileName } = getDocumentRequest(invoice, 'pdf');
   const parameters = { invoiceId: invoice.id };
 
-  if (hasFailed) return <PdfFallback invoiceId={invoice.id} onRetry={retry} />;
+  if (hasFailed) return <PdfFallback invoiceId={invoice.id} onRetry={reloadPdf} />;
 
   return (
     <RowGroup>

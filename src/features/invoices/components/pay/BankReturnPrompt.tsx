@@ -7,7 +7,7 @@ import { getSupplierName, joinParts } from '../../invoiceText';
 import type { Invoice } from '../../invoiceTypes';
 
 /**
- * Asks whether to mark an invoice paid after it was handed to a bank app. The dialog opens behind the bank app,
+ * Asks whether to mark an invoice paid after it was opened in a bank app. The dialog opens behind the bank app,
  * or at the next launch if the system terminated Prijato meanwhile.
  */
 export function BankReturnPrompt(): null {
@@ -16,7 +16,7 @@ export function BankReturnPrompt(): null {
   const setPaymentStatus = useSetPaymentStatus();
   const { openedInvoice, clearOpenedInvoice } = useOpenedPayment();
 
-  const askAboutPayment = useEffectEvent(async (invoice: Invoice) => {
+  const confirmPaymentStatus = useEffectEvent(async (invoice: Invoice) => {
     const isPaid = await confirm({
       title: t('pay.returnTitle'),
       message: t('pay.returnMessage', {
@@ -30,7 +30,7 @@ export function BankReturnPrompt(): null {
   });
 
   useEffect(() => {
-    if (openedInvoice) void askAboutPayment(openedInvoice);
+    if (openedInvoice) void confirmPaymentStatus(openedInvoice);
   }, [openedInvoice]);
 
   return null;

@@ -4,7 +4,7 @@ import { PayConfirmationSheet } from './PayConfirmationSheet';
 import { PaymentSheet } from './PaymentSheet';
 
 export function PaySheets({ payFlow }: { payFlow: PayFlow }): ReactElement {
-  const { step, confirmation, sheetContent, close } = payFlow;
+  const { step, confirmation, sheetContent, closeSheet } = payFlow;
 
   return (
     <>
@@ -12,8 +12,8 @@ export function PaySheets({ payFlow }: { payFlow: PayFlow }): ReactElement {
         <PayConfirmationSheet
           isOpen={step === 'confirmation'}
           confirmation={confirmation}
-          onConfirm={(option) => payFlow.confirm(confirmation, option)}
-          onClose={close}
+          onConfirm={(option) => payFlow.confirmPayment(confirmation, option)}
+          onClose={closeSheet}
         />
       )}
       {sheetContent && (
@@ -21,7 +21,7 @@ export function PaySheets({ payFlow }: { payFlow: PayFlow }): ReactElement {
           isOpen={step === 'sheet'}
           content={sheetContent}
           onOpenLink={(link) => payFlow.openInAnyApp(sheetContent.invoice, link)}
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -15,13 +15,13 @@ import { showErrorToast, showToast } from '../../../shared/ui/toastStore';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { usePromoteMember } from '../api/settingsMutations';
 
-interface HandOverListProps {
+interface OwnerCandidateListProps {
   companyId: string;
-  onHandedOver: () => void;
+  onPromoted: () => void;
 }
 
 /** The members who can become the next owner of companyId. */
-export function HandOverList({ companyId, onHandedOver }: HandOverListProps): ReactElement {
+export function OwnerCandidateList({ companyId, onPromoted }: OwnerCandidateListProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { api, userId: currentUserId } = useSession();
   const confirm = useConfirm();
@@ -32,7 +32,7 @@ export function HandOverList({ companyId, onHandedOver }: HandOverListProps): Re
     select: ({ items }) => items.filter(({ userId }) => userId !== currentUserId),
   });
 
-  async function handOver({ userId, email }: Schemas['Member']): Promise<void> {
+  async function promoteMember({ userId, email }: Schemas['Member']): Promise<void> {
     const isConfirmed = await confirm({
       title: t('common:promotion.title'),
       message: t('common:promotion.message', { email }),
@@ -41,8 +41,8 @@ export function HandOverList({ companyId, onHandedOver }: HandOverListProps): Re
     if (!isConfirmed) return;
     promotion.mutate(userId, {
       onSuccess: () => {
-        showToast({ message: t('deletion.handedOver', { email }), tone: 'success' });
-        onHandedOver();
+        showToast({ message: t('deletion.ownershipTransferred', { email }), tone: 'success' });
+        onPromoted();
       },
       onError: showErrorToast,
     });
@@ -62,7 +62,7 @@ export function HandOverList({ companyId, onHandedOver }: HandOverListProps): Re
                 description={t(`common:roles.${member.role}`)}
                 leading={<Avatar name={member.email} tone={ROLE_TONES[member.role]} />}
                 disabled={promotion.isPending}
-                onPress={() => void handOver(member)}
+                onPress={() => void promoteMember(member)}
               />
             ))}
           </RowGroup>
