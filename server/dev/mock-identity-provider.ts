@@ -30,7 +30,7 @@ export interface MockIdentityProvider {
   close(): Promise<void>;
 }
 
-/** Stands in for Apple and Google on a free loopback port, with a new signing key. */
+/** Mocks Apple and Google on a free loopback port, with a new signing key. */
 export async function startMockIdentityProvider(clock: Clock = systemClock): Promise<MockIdentityProvider> {
   const { publicKey, privateKey } = await generateKeyPair('RS256');
   const keyHeader = { alg: 'RS256', kid: randomUUID() };

@@ -8,7 +8,7 @@ export interface TestClock extends Clock {
   reset(): void;
 }
 
-/** Stands still until a test moves it. */
+/** Returns a fixed time until a test advances it. */
 export function createTestClock(): TestClock {
   let timeMs = Date.parse(START_TIME);
   return {

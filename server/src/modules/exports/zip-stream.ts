@@ -21,7 +21,7 @@ async function writeEntries(
   mtime: Date,
   signal: AbortSignal,
 ): Promise<void> {
-  // yazl keeps what it was given for each entry until the end, so all entries share one callback and no source stays alive.
+  // yazl keeps what it was given for each entry until the end, so all entries share one callback and no source is retained.
   let source: Readable;
   const provideSource = (callback: (error: null, stream: Readable) => void): void => callback(null, source);
   for await (const { path, content } of entries) {

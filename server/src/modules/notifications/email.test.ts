@@ -9,7 +9,7 @@ const content = {
   en: { subject: 'Subject', heading: 'Heading', paragraphs: [] },
 };
 
-it('writes to a user in their language', async () => {
+it('sends an email to a user in their language', async () => {
   const user = await createUser(server, { language: 'sk' });
 
   await enqueueEmail(server.db, { recipient: { userId: user.id }, content });
@@ -18,7 +18,7 @@ it('writes to a user in their language', async () => {
   expect(server.emails).toMatchObject([{ to: user.email, subject: 'Predmet' }]);
 });
 
-it('writes to SUPPORT_EMAIL in English', async () => {
+it('sends an email to SUPPORT_EMAIL in English', async () => {
   await enqueueEmail(server.db, { recipient: 'support', content });
   await server.runJobs();
 

@@ -12,7 +12,7 @@ const MAX_RETRY_DELAY_MS = 3_600_000;
 /** With the delays above, the last attempt comes about 30 hours after the first. */
 const MAX_ATTEMPT_COUNT = 40;
 
-// Its default priority lets new pushes go ahead of the retries that an outage has left.
+// Its default priority is lower than send_push's, so retries after an outage do not delay new pushes.
 const retryPushJob = defineJob('retry_push', pushSchema.extend({ deviceId: z.uuid(), attemptNumber: z.int() }));
 
 function sendToDevice({ pushSender, logger }: Dependencies, push: Push, recipient: PushRecipient): Promise<PushResult> {

@@ -48,7 +48,7 @@ it.each([
   ['en', { type: 'top_up_credited', amountCents: 2000 }, 'Wallet topped up', 'We credited 20,00 €.'],
   ['en', { type: 'low_balance' }, 'Low wallet balance', 'Top up your wallet so that you can open new invoices.'],
   ['en', { type: 'company_activated' }, 'Your company is active', 'Suppliers can now send you invoices.'],
-])('words case %# in %s', (language, payload, expectedTitle, expectedBody) => {
+])('formats the text of case %# in %s', (language, payload, expectedTitle, expectedBody) => {
   const { title, body } = createPushMessage(payload, { ...recipient, language });
 
   expect([title, body.replaceAll('\u00a0', ' ')]).toEqual([expectedTitle, expectedBody]);

@@ -52,7 +52,9 @@ export const DANISH_RULES: RuleGroup[] = [
     appliesTo: isDanishTrade,
     context: selectPaths('cac:AllowanceCharge'),
     where: (allowanceCharge) => hasValue(allowanceCharge, 'cbc:AllowanceChargeReasonCode', 'ZZZ'),
-    fatal: { 'DK-R-004': (allowanceCharge) => namesNonVatTax(getText(allowanceCharge, 'cbc:AllowanceChargeReason')) },
+    fatal: {
+      'DK-R-004': (allowanceCharge) => isNonVatTaxReason(getText(allowanceCharge, 'cbc:AllowanceChargeReason')),
+    },
   },
   {
     appliesTo: (document) => !document.isCreditNote && isDanishTrade(document),
@@ -122,7 +124,7 @@ function hasKnownUnspscVersion(line: XmlElement): boolean {
 }
 
 /** `reason` is a four-digit tax category, or a category and a name joined by `#`. */
-function namesNonVatTax(reason: string): boolean {
+function isNonVatTaxReason(reason: string): boolean {
   const category = parseDouble(reason);
   if (normalizeSpace(reason).length === 4 && category >= 0 && category <= 9999) return true;
   return reason.includes('#') && !reason.startsWith('#') && !reason.endsWith('#');

@@ -13,7 +13,7 @@ export const NORWEGIAN_RULES: RuleGroup[] = [
     appliesTo: (document) => getSellerTaxCountry(document) === 'NO',
     context: selectPaths(SELLER),
     fatal: { 'NO-R-001': isVatNumberWellFormed },
-    warning: { 'NO-R-002': namesBusinessRegister },
+    warning: { 'NO-R-002': hasBusinessRegisterStatement },
   },
 ];
 
@@ -23,7 +23,7 @@ function isVatNumberWellFormed(seller: XmlElement): boolean {
   return isNorwegianOrganizationNumber(/^NO(\d{9})MVA$/.exec(getSingle(vatNumbers) ?? '')?.[1] ?? '');
 }
 
-function namesBusinessRegister(seller: XmlElement): boolean {
+function hasBusinessRegisterStatement(seller: XmlElement): boolean {
   const registration = getSingle(findCompanyIds(findTaxSchemes(seller, 'TAX')));
   return normalizeSpace(registration?.text ?? '') === 'Foretaksregisteret';
 }
