@@ -4,10 +4,13 @@ import { injectRoundFaults, type FaultRecord } from './inject-faults.js';
 import type { Round } from './plan.js';
 import type { Stack } from './stack.js';
 import { prepareTraffic, type Traffic } from './traffic.js';
+import { waitForCondition } from './wait.js';
 
 /** Longer than the release of a stranded job and the next poll together. */
 const MAX_STALL_MS = 3 * 60_000;
 const POLL_INTERVAL_MS = 500;
+/** Each crash blocks some companies for a minute. Without a bound, most documents would wait until the faults are over. */
+const MAX_WAITING_DOCUMENT_COUNT = 500;
 
 export interface Run {
   stack: Stack;
@@ -37,6 +40,8 @@ export async function runPlan(stack: Stack, plan: Round[], reportProgress: (text
   const faults: FaultRecord = { occurredTypes: [], strandedJobCount: 0, resumeDurationsMs: [] };
 
   for (const [index, round] of plan.entries()) {
+    const hasCaughtUp = (): boolean => stack.accessPoint.countWaitingDocuments() <= MAX_WAITING_DOCUMENT_COUNT;
+    await waitForCondition('the waiting documents to decrease', hasCaughtUp);
     const faultNames = round.serviceFaults.map(({ type }) => type).join(', ');
     const waitingCount = stack.accessPoint.countWaitingDocuments();
     reportProgress(`Round ${index + 1} of ${plan.length}: ${faultNames} (${waitingCount} documents waiting)`);

@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../src/infrastructure/database/database.js';
 import { retryUntilResolved, waitForCondition } from './wait.js';
 
+const POLL_INTERVAL_MS = 1_000;
+
 export type LockedJob = { id: string; attempts: number; queueName: string | null };
 
 export async function listLockedJobs(db: Database, poolId = ''): Promise<LockedJob[]> {
@@ -13,23 +15,30 @@ export async function listLockedJobs(db: Database, poolId = ''): Promise<LockedJ
 }
 
 /**
- * A job has resumed when it is gone or has another attempt. One that a newer job with its key has replaced gets no
- * attempt, so it has resumed when no job of its queue from before the kill is still waiting for its first one.
+ * A job without a queue has resumed when it is gone or has another attempt. The jobs of a queue replace each other and
+ * do the same work, so such a job has resumed when another pool works on its queue, or nothing in the queue is due.
  */
-async function countPendingJobs(db: Database, poolId: string, jobs: LockedJob[], killedAt: Date): Promise<number> {
-  const { rowCount } = await db.execute(sql`
-    select from graphile_worker.jobs job,
-      json_to_recordset(${JSON.stringify(jobs)}) as stranded (id bigint, attempts int, "queueName" text)
-    where job.locked_by = ${poolId}
-      or (job.id = stranded.id and job.attempts = stranded.attempts and job.attempts < job.max_attempts)
-      or (job.queue_name = stranded."queueName" and job.attempts = 0 and job.created_at < ${killedAt})`);
-  return rowCount ?? 0;
+async function listPendingJobs(db: Database, poolId: string, jobs: LockedJob[]): Promise<LockedJob[]> {
+  const { rows } = await db.execute<LockedJob>(sql`
+    select stranded.*
+    from json_to_recordset(${JSON.stringify(jobs)}) as stranded (id bigint, attempts int, "queueName" text)
+    where (
+      select bool_or(job.locked_by = ${poolId})
+        or (bool_and(job.locked_by is null) and bool_or(job.run_at <= now() and job.attempts < job.max_attempts))
+      from graphile_worker.jobs job
+      where job.queue_name = stranded."queueName"
+        or (job.id = stranded.id and (job.attempts <= stranded.attempts or job.locked_by = ${poolId})))`);
+  return rows;
 }
 
 /** Resolves to the milliseconds from `killedAt` until all `jobs` that `poolId` held have resumed, or to Infinity. */
 export function measureResumeMs(db: Database, poolId: string, jobs: LockedJob[], killedAt: Date): Promise<number> {
-  const hasResumed = async (): Promise<boolean> => (await countPendingJobs(db, poolId, jobs, killedAt)) === 0;
-  return waitForCondition('stranded jobs to resume', hasResumed, 1_000).then(
+  let pendingJobs = jobs;
+  async function haveAllResumed(): Promise<boolean> {
+    pendingJobs = await listPendingJobs(db, poolId, pendingJobs);
+    return pendingJobs.length === 0;
+  }
+  return waitForCondition('stranded jobs to resume', haveAllResumed, POLL_INTERVAL_MS).then(
     () => Date.now() - killedAt.getTime(),
     () => Infinity,
   );
