@@ -12,7 +12,7 @@ export async function printFigures({ stack, traffic, faults }: Run): Promise<voi
     invoicePushCount: listInvoiceIds(stack.apns.acceptedRequests).length,
     ...traffic.bankCounts,
     faultCounts: countBy(faults.occurredTypes, (type) => type),
-    strandedJobCount: faults.strandedJobCount,
+    orphanedJobCount: faults.orphanedJobCount,
     resumeSeconds,
   });
 }

@@ -4,7 +4,7 @@ import { listInvoiceIds } from './apns-requests.js';
 import type { Round, ServiceFault } from './plan.js';
 import type { ShutdownMode } from './postgres-cluster.js';
 import type { Stack } from './stack.js';
-import { listLockedJobs, measureResumeMs } from './stranded-jobs.js';
+import { listLockedJobs, measureResumeMs } from './orphaned-jobs.js';
 import { waitForCondition } from './wait.js';
 
 const MAX_KILL_COUNT_PER_ROUND = 10;
@@ -13,8 +13,8 @@ const LOCK_POLL_INTERVAL_MS = 10;
 export interface FaultRecord {
   /** A fault is added only after its effect was observed. */
   occurredTypes: (ServiceFault | Fault)['type'][];
-  strandedJobCount: number;
-  /** One for each kill that stranded a job. */
+  orphanedJobCount: number;
+  /** One for each kill that orphaned a job. */
   resumeDurationsMs: Promise<number>[];
 }
 
@@ -37,14 +37,14 @@ async function killProcess(stack: Stack, durationMs: number, record: FaultRecord
     await servers.killMember(member);
     await sleep(durationMs);
 
-    const strandedJobs = await listLockedJobs(db, member.poolId);
-    record.strandedJobCount += strandedJobs.length;
-    if (strandedJobs.length > 0)
-      record.resumeDurationsMs.push(measureResumeMs(db, member.poolId!, strandedJobs, killedAt));
+    const orphanedJobs = await listLockedJobs(db, member.poolId);
+    record.orphanedJobCount += orphanedJobs.length;
+    if (orphanedJobs.length > 0)
+      record.resumeDurationsMs.push(measureResumeMs(db, member.poolId!, orphanedJobs, killedAt));
     await servers.startMember(environment);
-    if (strandedJobs.length > 0) return;
+    if (orphanedJobs.length > 0) return;
   }
-  throw new Error(`${MAX_KILL_COUNT_PER_ROUND} kills in a row stranded no job`);
+  throw new Error(`${MAX_KILL_COUNT_PER_ROUND} kills in a row orphaned no job`);
 }
 
 async function restartPostgres(stack: Stack, durationMs: number, mode: ShutdownMode): Promise<void> {

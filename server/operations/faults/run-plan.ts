@@ -6,7 +6,7 @@ import type { Stack } from './stack.js';
 import { prepareTraffic, type Traffic } from './traffic.js';
 import { waitForCondition } from './wait.js';
 
-/** Longer than the release of a stranded job and the next poll together. */
+/** Longer than the release of an orphaned job and the next poll together. */
 const MAX_STALL_MS = 3 * 60_000;
 const POLL_INTERVAL_MS = 500;
 /** Each crash blocks some companies for a minute. Without a bound, most documents would wait until the faults are over. */
@@ -37,7 +37,7 @@ async function waitForOutstandingWork(stack: Stack): Promise<void> {
 
 export async function runPlan(stack: Stack, plan: Round[], reportProgress: (text: string) => void): Promise<Run> {
   const traffic = await prepareTraffic(stack, plan);
-  const faults: FaultRecord = { occurredTypes: [], strandedJobCount: 0, resumeDurationsMs: [] };
+  const faults: FaultRecord = { occurredTypes: [], orphanedJobCount: 0, resumeDurationsMs: [] };
 
   for (const [index, round] of plan.entries()) {
     const hasCaughtUp = (): boolean => stack.accessPoint.countWaitingDocuments() <= MAX_WAITING_DOCUMENT_COUNT;
@@ -51,7 +51,7 @@ export async function runPlan(stack: Stack, plan: Round[], reportProgress: (text
       traffic.sendRound(round).then(() => traffic.redeliverUntilAborted(faultsEnd.signal)),
     ]);
   }
-  reportProgress('Waiting for the remaining documents, pushes and stranded jobs');
+  reportProgress('Waiting for the remaining documents, pushes and orphaned jobs');
   await Promise.all([waitForOutstandingWork(stack), ...faults.resumeDurationsMs]);
   return { stack, traffic, faults };
 }

@@ -62,7 +62,7 @@ export function getSingleRow<Row>(rows: Row[]): Row {
   return row;
 }
 
-/** Builds a prepared statement once for the pool and once per connection, which spares frequent queries their SQL generation. */
+/** Builds a prepared statement once for the pool and once per connection, so that frequent queries skip SQL generation. */
 export function cacheStatement<Statement>(prepare: (db: Queryable) => Statement): (db: Queryable) => Statement {
   const statementsByDatabase = new WeakMap<Queryable, Statement>();
   return (queryable) => {

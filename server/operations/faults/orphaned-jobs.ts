@@ -20,14 +20,14 @@ export async function listLockedJobs(db: Database, poolId = ''): Promise<LockedJ
  */
 async function listPendingJobs(db: Database, poolId: string, jobs: LockedJob[]): Promise<LockedJob[]> {
   const { rows } = await db.execute<LockedJob>(sql`
-    select stranded.*
-    from json_to_recordset(${JSON.stringify(jobs)}) as stranded (id bigint, attempts int, "queueName" text)
+    select orphaned.*
+    from json_to_recordset(${JSON.stringify(jobs)}) as orphaned (id bigint, attempts int, "queueName" text)
     where (
       select bool_or(job.locked_by = ${poolId})
         or (bool_and(job.locked_by is null) and bool_or(job.run_at <= now() and job.attempts < job.max_attempts))
       from graphile_worker.jobs job
-      where job.queue_name = stranded."queueName"
-        or (job.id = stranded.id and (job.attempts <= stranded.attempts or job.locked_by = ${poolId})))`);
+      where job.queue_name = orphaned."queueName"
+        or (job.id = orphaned.id and (job.attempts <= orphaned.attempts or job.locked_by = ${poolId})))`);
   return rows;
 }
 
@@ -38,7 +38,7 @@ export function measureResumeMs(db: Database, poolId: string, jobs: LockedJob[],
     pendingJobs = await listPendingJobs(db, poolId, pendingJobs);
     return pendingJobs.length === 0;
   }
-  return waitForCondition('stranded jobs to resume', haveAllResumed, POLL_INTERVAL_MS).then(
+  return waitForCondition('orphaned jobs to resume', haveAllResumed, POLL_INTERVAL_MS).then(
     () => Date.now() - killedAt.getTime(),
     () => Infinity,
   );
