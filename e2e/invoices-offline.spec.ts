@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { API_URL } from './support/addresses';
 import { addMember, createCompany, openAppAs } from './support/factories';
 import { getInvoiceRow, sendKnownInvoice, setPaymentStatus, swipeRow } from './support/invoiceSteps';
+import { failApiCalls } from './support/screens';
 
 test("an offline swipe does not overwrite a colleague's later change", async ({ page, context }) => {
   const company = await createCompany();
@@ -22,6 +23,21 @@ test("an offline swipe does not overwrite a colleague's later change", async ({ 
   await expect(page.getByRole('status')).toContainText('was changed later by someone else');
   await expect(getInvoiceRow(page)).toContainText('Paid');
   expect(await colleague.callApi('GET', `/invoices/${invoice.id}`)).toMatchObject({ paidBy: colleague.id });
+});
+
+test('the XML fields that replaced a PDF are shown after a restart without the server', async ({ page }) => {
+  const company = await createCompany();
+  await sendKnownInvoice(company);
+  await failApiCalls(page, /\/pdf$/);
+  await openAppAs(page, company.owner);
+  await getInvoiceRow(page).click();
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('Espresso zmes')));
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await getInvoiceRow(page).click();
+
+  await expect(page.getByText('Espresso zmes')).toBeVisible();
 });
 
 test('the Inbox, its filters, an opened detail and its PDF work after a restart without the server', async ({

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
@@ -15,14 +15,19 @@ export function getQueryCacheKey(userId: string): string {
   return getUserStorageKey(userId, 'queryCache');
 }
 
+/** Unlike the library's default, this keeps a query that has data but whose last refetch failed offline. */
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  if (state.data === undefined) return false;
+  return typeof meta?.isPersisted === 'function' ? meta.isPersisted(state.data) : meta?.isPersisted !== false;
+}
+
 function createPersistOptions({ userId, tokens }: Session): PersistOptions {
   return {
     maxAge: Infinity,
     // Another app version may expect other fields.
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
-      // The default would drop a query that has data but whose last refetch failed offline.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.isPersisted !== false,
+      shouldDehydrateQuery: shouldPersistQuery,
     },
     persister: createAsyncStoragePersister({
       key: getQueryCacheKey(userId),
@@ -37,7 +42,7 @@ function createPersistOptions({ userId, tokens }: Session): PersistOptions {
   };
 }
 
-/** Persists every query of the signed-in user, except those with `meta: { isPersisted: false }`. */
+/** Persists every query of the signed-in user, unless its meta.isPersisted is false or returns false for its data. */
 export function UserQueryProvider({ children }: PropsWithChildren): ReactElement {
   const session = useSession();
   const [queryClient] = useState(createQueryClient);
