@@ -13,7 +13,7 @@ function setPushPermission(pushPermission: PushPermission): void {
 }
 
 export function DevMenu(): ReactElement {
-  const { isOffline, hasBankApp, pushPermission } = useDevSettings();
+  const { isOffline, hasBankApp, canExcludeBrowsers, pushPermission } = useDevSettings();
   return (
     <View>
       <SwitchRow
@@ -25,6 +25,11 @@ export function DevMenu(): ReactElement {
         title="Bank app installed"
         value={hasBankApp}
         onValueChange={(value) => useDevSettings.setState({ hasBankApp: value })}
+      />
+      <SwitchRow
+        title="Android 10 or below"
+        value={!canExcludeBrowsers}
+        onValueChange={(value) => useDevSettings.setState({ canExcludeBrowsers: !value })}
       />
       <SwitchRow
         title="Notifications allowed"

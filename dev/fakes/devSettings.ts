@@ -9,6 +9,8 @@ export const MOCK_SERVER_URL = process.env.EXPO_PUBLIC_MOCK_SERVER_URL ?? 'http:
 interface DevSettings {
   isOffline: boolean;
   hasBankApp: boolean;
+  /** False simulates Android 10 and below. */
+  canExcludeBrowsers: boolean;
   pushPermission: PushPermission;
   pushToken: string | null;
   /** How many of the pushes for pushToken have been delivered to the app. */
@@ -21,6 +23,7 @@ export const useDevSettings = create<DevSettings>()(
     (): DevSettings => ({
       isOffline: false,
       hasBankApp: true,
+      canExcludeBrowsers: true,
       pushPermission: 'granted',
       pushToken: null,
       deliveredPushCount: 0,

@@ -13,7 +13,9 @@ async function showLink(title: string, url: string): Promise<void> {
 
 /** Shows the link in a dialog, and resolves when the user returns from it. */
 export const fakeBankLinkService: BankLinkService = {
-  canExcludeBrowsers: true,
+  get canExcludeBrowsers() {
+    return useDevSettings.getState().canExcludeBrowsers;
+  },
   async openInBankApp(url) {
     if (!useDevSettings.getState().hasBankApp) return false;
     await showLink('Bank app', url);

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { API_URL } from '../support/addresses';
 import { addMember, createCompany, createDic, createUser, openAppAs, sendInvoice } from '../support/factories';
 import {
   dragRow,
@@ -22,6 +23,14 @@ const closeSheet = (page, t) => pressButton(page, new RegExp(`^${t('common:actio
 async function openInvoice(page, text) {
   await getInvoiceRow(page, text).click();
   await expect(page.locator('canvas').last()).toBeAttached();
+}
+
+/** Changes the JSON responses of path, for states that only an administrator or a 50 MB document causes. */
+function patchResponses(page, path, patchBody) {
+  return page.route(API_URL + path, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: patchBody(await response.json()) });
+  });
 }
 
 test('Inbox', async ({ page, context, t, capture }) => {
@@ -95,6 +104,24 @@ test('Inbox of a company that is not registered yet', async ({ page, t, capture 
   await capture('inbox-pending-registration');
 });
 
+test('Inbox of a suspended and of a closed company', async ({ page, t, capture }) => {
+  const company = await createCompany();
+  await sendKnownInvoice(company);
+  await patchResponses(page, '/companies', ({ items = [] }) => ({
+    items: items.map((item) => ({ ...item, status: 'suspended' })),
+  }));
+  await openAppAs(page, company.owner);
+  await expect(page.getByText(t('invoices:inbox.suspendedTitle'))).toBeVisible();
+  await expect(getInvoiceRow(page)).toBeVisible();
+  await capture('inbox-suspended');
+
+  await page.unrouteAll();
+  await company.owner.callApi('DELETE', `/companies/${company.id}`);
+  await page.reload();
+  await expect(page.getByText(t('invoices:inbox.closedTitle'))).toBeVisible();
+  await capture('inbox-closed');
+});
+
 test('Inbox while loading and after an error', async ({ page, t, capture }) => {
   const company = await createCompany();
   await stallApiCalls(page, /\/(invoices|invoice-summary)$/);
@@ -166,6 +193,28 @@ test('Invoice detail while loading and after errors', async ({ page, context, t,
   await context.setOffline(false);
   await expect(page.getByText(t('invoices:fields.buyer'), { exact: true })).toBeVisible();
   await capture('invoice-detail-processor-without-pdf');
+});
+
+test('Oversized document', async ({ page, t, capture }) => {
+  const company = await createCompany();
+  const { id } = await sendInvoice(company, readFieldInvoice('baseline.xml').subarray(0, -200));
+  await patchResponses(page, `/invoices/${id}`, (detail) => ({ ...detail, documentType: 'oversized', hasXml: false }));
+  await openAppAs(page, company.owner);
+  await getInvoiceRow(page, t('invoices:status.unparseable')).click();
+  await expect(page.getByText(t('invoices:detail.oversizedTitle'))).toBeVisible();
+  await capture('invoice-detail-oversized');
+});
+
+test('Payment sheet on Android 10', async ({ page, t, capture }) => {
+  const company = await createCompany();
+  await sendKnownInvoice(company);
+  const devSettings = JSON.stringify({ state: { canExcludeBrowsers: false }, version: 0 });
+  await page.addInitScript((value) => localStorage.setItem('devSettings', value), devSettings);
+  await openAppAs(page, company.owner);
+  await openInvoice(page, 'FA-2027-0014');
+  await pressPay(page, t);
+  await expect(page.getByText(t('invoices:pay.openLink'))).toBeVisible();
+  await capture('payment-sheet-android-10');
 });
 
 test('Warnings and extreme values', async ({ page, t, capture }) => {

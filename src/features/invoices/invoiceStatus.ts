@@ -14,7 +14,7 @@ export const STATUS_STYLES: Record<InvoiceStatus, { tone: Tone; icon: IconName }
   selfBilled: { tone: 'info', icon: 'swap-horizontal-outline' },
   nothingToPay: { tone: 'neutral', icon: 'receipt-outline' },
   unparseable: { tone: 'neutral', icon: 'help-circle-outline' },
-  oversized: { tone: 'neutral', icon: 'cloud-offline-outline' },
+  oversized: { tone: 'neutral', icon: 'alert-circle-outline' },
 };
 
 export const VALIDATION_STYLES: Record<Invoice['validation'], { color: ColorToken; icon: IconName }> = {
