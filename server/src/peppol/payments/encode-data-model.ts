@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
 import { crc32 } from 'node:zlib';
 import { base32hexnopad } from '@scure/base';
 import { Version } from 'bysquare';
 import { removeDiacritics, serialize, type DataModel } from 'bysquare/pay';
-import { compress } from 'lzma1';
+
+// An import would make tsc check lzma1's TypeScript source, which the package publishes instead of declarations.
+const require = createRequire(import.meta.url);
+const { compress } = require('lzma1') as { compress(data: Uint8Array, mode: number): Uint8Array };
 
 /** A dictionary of 64 KiB. */
 const LZMA_MODE = 1;
