@@ -6,9 +6,9 @@ interface Connectivity {
   isOnline: boolean;
 }
 
-const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
 const getSnapshot = () => onlineManager.isOnline();
 
 export function useConnectivity(): Connectivity {
-  return { isOnline: useSyncExternalStore(subscribe, getSnapshot) };
+  return { isOnline: useSyncExternalStore(subscribeToOnlineState, getSnapshot) };
 }

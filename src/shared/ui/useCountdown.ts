@@ -4,7 +4,7 @@ interface Countdown {
   remainingSeconds: number;
   /** remainingSeconds as m:ss. */
   remainingTime: string;
-  start: (durationSeconds: number) => void;
+  startCountdown: (durationSeconds: number) => void;
 }
 
 /** Counts toward a deadline, so it stays correct while the user is in the mail app. */
@@ -20,12 +20,12 @@ export function useCountdown(initialSeconds = 0): Countdown {
     return () => clearInterval(timer);
   }, [isRunning, deadlineMs]);
 
-  function start(durationSeconds: number) {
+  function startCountdown(durationSeconds: number) {
     const startMs = Date.now();
     setNowMs(startMs);
     setDeadlineMs(startMs + durationSeconds * 1000);
   }
 
   const seconds = String(remainingSeconds % 60).padStart(2, '0');
-  return { remainingSeconds, remainingTime: `${Math.floor(remainingSeconds / 60)}:${seconds}`, start };
+  return { remainingSeconds, remainingTime: `${Math.floor(remainingSeconds / 60)}:${seconds}`, startCountdown };
 }

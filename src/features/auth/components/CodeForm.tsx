@@ -35,7 +35,7 @@ export function CodeForm({ resendAfterSeconds, verifyCode, resendCode }: CodeFor
     mutationFn: (code: string) => verifyCode(code),
     onError: (error) => {
       const lockSeconds = getRetryAfterSeconds(error);
-      if (lockSeconds) lock.start(lockSeconds);
+      if (lockSeconds) lock.startCountdown(lockSeconds);
       // After a connection failure the code may be right, so it stays for the retry.
       if (lockSeconds || isPermanentError(error)) fieldRef.current?.clear();
       if (isPermanentError(error)) fieldRef.current?.focus();
@@ -45,13 +45,13 @@ export function CodeForm({ resendAfterSeconds, verifyCode, resendCode }: CodeFor
   const resending = useMutation({
     mutationFn: () => resendCode(),
     onSuccess: (delivery) => {
-      resendDelay.start(delivery.resendAfterSeconds);
+      resendDelay.startCountdown(delivery.resendAfterSeconds);
       verification.reset();
       fieldRef.current?.clear();
       showToast({ message: t('code.resent'), tone: 'success' });
     },
     onError: (error) => {
-      resendDelay.start(getRetryAfterSeconds(error) ?? 0);
+      resendDelay.startCountdown(getRetryAfterSeconds(error) ?? 0);
       showErrorToast(error);
     },
   });

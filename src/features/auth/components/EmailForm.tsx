@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ApiError } from '../../../shared/api/apiError';
+import { createEmailSchema } from '../../../shared/format/emailSchema';
 import { getErrorMessage } from '../../../shared/format/errorMessage';
 import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/FormTextField';
@@ -16,13 +17,7 @@ interface EmailFormProps {
 
 export function EmailForm({ defaultEmail = '', onSubmit }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .pipe(z.email(t('email.invalid'))),
-  });
+  const schema = z.object({ email: createEmailSchema(t('email.invalid')) });
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: defaultEmail },

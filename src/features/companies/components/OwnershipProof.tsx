@@ -23,7 +23,7 @@ export function OwnershipProof({ company, onReviewRequested }: OwnershipProofPro
   const sending = useSendRegistrationCode(company.id);
   const verification = useVerifyRegistrationCode(company.id);
   const review = useRequestReview(company.id);
-  const { remainingSeconds, remainingTime, start: startCountdown } = useCountdown();
+  const { remainingSeconds, remainingTime, startCountdown } = useCountdown();
   const [hasCode, setHasCode] = useState(false);
   const codeFieldRef = useRef<OtpInputRef>(null);
   const email = company.maskedOfficialEmail ?? '';

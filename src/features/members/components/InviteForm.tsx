@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createEmailSchema } from '../../../shared/format/emailSchema';
 import { getErrorMessage } from '../../../shared/format/errorMessage';
 import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/FormTextField';
@@ -20,14 +21,7 @@ interface InviteFormProps {
 export function InviteForm({ companyId, onSent }: InviteFormProps): ReactElement {
   const { t } = useTranslation('members');
   const creation = useCreateInvite(companyId);
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .pipe(z.email(t('invite.invalidEmail'))),
-    role: z.enum(INVITE_ROLES),
-  });
+  const schema = z.object({ email: createEmailSchema(t('invite.invalidEmail')), role: z.enum(INVITE_ROLES) });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { email: '', role: 'operator' as const } });
 
   const sendInvite = form.handleSubmit((invite) =>
