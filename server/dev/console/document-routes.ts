@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { sample } from 'es-toolkit';
+import type { FastifyError } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../../src/infrastructure/http/app.js';
 import { acceptRawBodies } from '../../src/infrastructure/http/raw-body.js';
@@ -55,6 +56,10 @@ export function registerDocumentRoutes(app: App, getStack: () => Promise<DevStac
 
   app.register(async (scope: App) => {
     acceptRawBodies(scope);
+    // The provider must decode a document to deliver it, so an unknown declared encoding is the sender's error.
+    scope.setErrorHandler((error: FastifyError, _request, reply) =>
+      reply.status(error.code === 'ERR_ENCODING_NOT_SUPPORTED' ? 400 : (error.statusCode ?? 500)).send(error),
+    );
     scope.post('/documents', { schema: { querystring }, bodyLimit: MAX_UPLOAD_BYTES }, async ({ query, body }) => {
       const { accessPoint } = await getStack();
       return { documentId: await accessPoint.sendDocument({ ...query, body: (body as Buffer | undefined) ?? '' }) };
