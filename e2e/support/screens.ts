@@ -19,7 +19,10 @@ interface ScreenFixtures {
 
 async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_WAIT_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`,
+    style: '[data-testid="dev-menu-handle"] { opacity: 0 }',
+  });
 }
 
 async function expectNoSeriousFindings(page: Page, name: string): Promise<void> {
