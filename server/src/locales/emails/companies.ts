@@ -10,7 +10,7 @@ interface CompanyIdentity {
   peppolId: string;
 }
 
-/** It names the company by DIČ only, because a stranger may have typed the name. */
+/** It names the company by DIČ only, because the name is unverified user input. */
 export function getOwnershipCodeIntroduction(requesterEmail: string, dic: string): LocalizedText {
   return {
     sk: `Používateľ ${requesterEmail} chce v aplikácii Prijato prijímať faktúry firmy s DIČ ${dic}.`,

@@ -1,8 +1,8 @@
-import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { enqueuePush } from '../notifications/push.js';
 import { enqueueFetch, enqueueParticipantSync } from './jobs.js';
-import { isListedParticipant, isPeppolIdTaken } from './registration-step.js';
+import { isListedParticipant, isPeppolIdTaken, isRegistered } from './registration-step.js';
 import { companies, participants, type CompanyRow } from './tables.js';
 import { registerWebhook } from './webhook-secrets.js';
 
@@ -11,7 +11,7 @@ const MAX_RECHECK_DELAY_MS = 60_000;
 
 /** Gives the SAPI-SK client access to every participant with a proven owner. Run it only in the activation queue. */
 export async function writeParticipantAccess({ db, accessPoint }: Dependencies): Promise<void> {
-  const hasProvenOwner = or(isNotNull(companies.activationKey), inArray(companies.status, ['active', 'suspended']));
+  const hasProvenOwner = or(isNotNull(companies.activationKey), isRegistered);
   const rows = await db
     .selectDistinct({ peppolId: participants.peppolId })
     .from(participants)

@@ -1,9 +1,9 @@
-import { and, desc, eq, inArray, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../infrastructure/database/database.js';
 import { enqueueJob } from '../../infrastructure/jobs/job.js';
 import { users } from '../users/tables.js';
 import { renewWebhookJob } from './jobs.js';
-import { getRegistrationColumns, getRegistrationStep, isListedParticipant } from './registration-step.js';
+import { getRegistrationColumns, getRegistrationStep, isListedParticipant, isRegistered } from './registration-step.js';
 import { companies, participants } from './tables.js';
 
 interface ParticipantIssue {
@@ -11,8 +11,6 @@ interface ParticipantIssue {
   peppolId: string;
   companyId?: string;
 }
-
-const isRegistered = inArray(companies.status, ['active', 'suspended']);
 
 /** Returns the pending companies, those that asked for a review first. */
 export async function listRegistrations(db: Queryable): Promise<Record<string, unknown>[]> {

@@ -169,13 +169,13 @@ describe('a review', () => {
   });
 });
 
-describe("a stranger with someone else's DIČ", () => {
+describe("an unauthorized user with someone else's DIČ", () => {
   async function addBothCompanies() {
     const owner = await createUser(server);
-    const strangerCompany = await addListedCompany(owner.email);
-    const realCompany = await addCompany(server, { owner, dic: strangerCompany.dic });
+    const unauthorizedCompany = await addListedCompany(owner.email);
+    const realCompany = await addCompany(server, { owner, dic: unauthorizedCompany.dic });
     await server.runJobs();
-    return { strangerCompany, realCompany };
+    return { unauthorizedCompany, realCompany };
   }
 
   it('does not stop the real owner from registering', async () => {
@@ -185,11 +185,11 @@ describe("a stranger with someone else's DIČ", () => {
   });
 
   it('gets none of its documents', async () => {
-    const { strangerCompany, realCompany } = await addBothCompanies();
+    const { unauthorizedCompany, realCompany } = await addBothCompanies();
 
     await deliverDocument(server, realCompany);
 
-    expect(await listStoredInvoices(server, strangerCompany)).toEqual([]);
+    expect(await listStoredInvoices(server, unauthorizedCompany)).toEqual([]);
     expect(await listStoredInvoices(server, realCompany)).toHaveLength(1);
   });
 
@@ -213,10 +213,10 @@ describe("a stranger with someone else's DIČ", () => {
   });
 
   it("cannot use up the real owner's codes", async () => {
-    const strangerCompany = await addListedCompany(OFFICIAL_EMAIL);
-    const realCompany = await addCompany(server, { dic: strangerCompany.dic });
+    const unauthorizedCompany = await addListedCompany(OFFICIAL_EMAIL);
+    const realCompany = await addCompany(server, { dic: unauthorizedCompany.dic });
 
-    for (let count = 0; count < 10; count++) await postRegistration(strangerCompany, 'code');
+    for (let count = 0; count < 10; count++) await postRegistration(unauthorizedCompany, 'code');
 
     expect((await postRegistration(realCompany, 'code')).statusCode).toBe(200);
   });

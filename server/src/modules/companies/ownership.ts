@@ -58,7 +58,7 @@ export async function approveRegistration(tx: Transaction, companyId: string): P
 
 /**
  * Accepts the official address of the registrant as proof, for `companyId` or for every pending company. Another
- * owner's address does not count: a stranger could invite the real owner into a company that has their DIČ.
+ * owner's address does not count: an attacker could invite the real owner into a company that has their DIČ.
  */
 export async function acceptRegistrantAddresses(db: Queryable, companyId?: string): Promise<void> {
   const provenCompanies = await db

@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../infrastructure/database/database.js';
 import { NotFoundError } from '../../infrastructure/http/api-error.js';
 import type { RegistrationStep } from './schemas.js';
-import { companies, participants, type CompanyRow } from './tables.js';
+import { companies, participants, type CompanyRow, type CompanyStatus } from './tables.js';
 
 export interface Registration {
   company: CompanyRow;
@@ -12,14 +12,18 @@ export interface Registration {
   isPeppolIdTaken: boolean;
 }
 
+const REGISTERED_STATUSES: CompanyStatus[] = ['active', 'suspended'];
+
 const registeredCompanies = alias(companies, 'registered_companies');
+
+export const isRegistered = inArray(companies.status, REGISTERED_STATUSES);
 
 /** The condition for a left join of participants to companies. */
 export const isListedParticipant = and(eq(participants.peppolId, companies.peppolId), eq(participants.isListed, true));
 
 export function isPeppolIdTaken(db: Queryable): SQL<boolean> {
   const { id, peppolId, status } = registeredCompanies;
-  const hasPeppolId = and(eq(peppolId, companies.peppolId), inArray(status, ['active', 'suspended']));
+  const hasPeppolId = and(eq(peppolId, companies.peppolId), inArray(status, REGISTERED_STATUSES));
   return exists(db.select({ id }).from(registeredCompanies).where(hasPeppolId)).mapWith(Boolean);
 }
 

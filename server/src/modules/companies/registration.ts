@@ -16,7 +16,7 @@ import { getRegistration, getRegistrationStep, type Registration } from './regis
 import { companies } from './tables.js';
 
 const CHECK_TIMEOUT_MS = 5_000;
-// Half of the limit per address, so that one stranger cannot use up the codes of the real owner.
+// Half of the limit per address, so that one unauthorized user cannot exhaust the codes of the real owner.
 const CODE_REQUEST_LIMIT: RateLimit = { name: 'ownership-codes', maxHitCount: 4, windowMs: 60 * 60_000 };
 const REVIEW_REQUEST_LIMIT: RateLimit = { name: 'review-requests', maxHitCount: 20, windowMs: 24 * 60 * 60_000 };
 

@@ -19,7 +19,7 @@ beforeEach(() => {
   Object.assign(mock.traffic, { requestCounts: {}, fillerByteCount: 0 });
 });
 
-/** Each client stands for one server process. */
+/** Each client represents one server process. */
 function createClient(settings = {}) {
   const { config, db, logger } = server.dependencies;
   return createAccessPoint({ ...config, ...settings }, db, clock, logger);
@@ -138,7 +138,7 @@ describe('a limit of 70 requests a minute', () => {
   });
 });
 
-it('gives up a request that gets no response', async () => {
+it('aborts a request that gets no response', async () => {
   mock.addFault({ type: 'timeout' });
 
   await expect(listIds(createClient({ ACCESS_POINT_TIMEOUT_MS: 50 }))).rejects.toThrow('got no complete response');

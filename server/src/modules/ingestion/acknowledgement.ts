@@ -23,7 +23,7 @@ export function enqueueAcknowledgement(db: Queryable, { companyId, peppolId }: R
 
 /**
  * Marks a batch as failed before its requests are sent. After a crash or a lost response the documents are then
- * fetched again, since a repeated acknowledgement could hit a new document with the same documentId and lose it.
+ * fetched again, since a repeated acknowledgement could match a new document with the same documentId and lose it.
  */
 const getTakeBatchStatement = cacheStatement((db) => {
   const { documentId, status } = openDeliveries;

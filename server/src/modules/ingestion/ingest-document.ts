@@ -66,7 +66,7 @@ async function storeDocument(dependencies: Dependencies, incoming: IncomingDocum
     metrics.ingestionDelaySeconds.observe(Math.max(0, clock.now().getTime() - createdAt.getTime()) / 1000);
 }
 
-/** Stores, charges and announces a new document. A redelivery is only acknowledged again. */
+/** Stores and charges a new document, and enqueues its push. A redelivery is only acknowledged again. */
 export async function ingestDocument(dependencies: Dependencies, incoming: IncomingDocument): Promise<void> {
   try {
     await storeDocument(dependencies, incoming);

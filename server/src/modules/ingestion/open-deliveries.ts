@@ -35,7 +35,7 @@ export async function deletePurgedDeliveries(db: Queryable): Promise<void> {
   await db.delete(openDeliveries).where(inArray(openDeliveries.companyId, purgedIds));
 }
 
-/** The delay doubles with each failure. A document is never given up. */
+/** The delay doubles with each failure. The number of attempts is unlimited. */
 export function getNextAttemptTime(now: Date, earlierFailureCount: number): Date {
   return new Date(now.getTime() + Math.min(FIRST_RETRY_DELAY_MS * 2 ** earlierFailureCount, MAX_RETRY_DELAY_MS));
 }

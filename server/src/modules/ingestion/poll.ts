@@ -21,7 +21,7 @@ async function deleteSupersededJobs(db: Queryable): Promise<void> {
 
 /**
  * Finds the documents whose webhook was lost. Under a request limit, each run takes the companies that were polled
- * longest ago and spreads them over the interval, so that webhooks always find requests to spare.
+ * longest ago and spreads them over the interval, so that part of the limit remains for webhooks.
  */
 export async function pollCompanies({ db, clock, config }: Dependencies): Promise<void> {
   const requestsPerMinute = config.ACCESS_POINT_REQUESTS_PER_MINUTE;

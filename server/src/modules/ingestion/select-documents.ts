@@ -23,7 +23,7 @@ const getDeliveriesStatement = cacheStatement((db) =>
     .prepare('select_open_deliveries'),
 );
 
-/** Selects the oldest documents to fetch now, and forgets the open deliveries that are no longer listed. */
+/** Selects the oldest documents to fetch now, and deletes the open deliveries that are no longer listed. */
 export async function selectDocuments(
   { db, clock, accessPoint }: Dependencies,
   receiver: Receiver,
