@@ -11,7 +11,7 @@ import { addCleanup } from './cleanup.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export interface GroupMember {
+interface GroupMember {
   child: ChildProcess;
   url?: string;
   /** The ID under which its current job pool locks jobs. */

@@ -14,7 +14,7 @@ export const SUPPLIER_NAME = 'Pekáreň Klások s.r.o.';
 const ITEMS_PER_BACKLOG_CHECK = 10;
 const REDELIVERY_INTERVAL_MS = 200;
 
-export interface SentDocument {
+interface SentDocument {
   companyId: string;
   receiver: string;
   documentId: string;
