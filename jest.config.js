@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
 
 // These packages are published as untranspiled modules.
@@ -37,5 +39,10 @@ function createProject(platform) {
   };
 }
 
-// The first test of a file also loads React Native, which takes several seconds with a cold cache.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default leaves one of two cores idle. With a cold cache every worker transforms React Native, so more gain little.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // The first test of a file also loads React Native, which takes several seconds with a cold cache.
+  testTimeout: 60_000,
+};

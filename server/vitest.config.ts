@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const UNIT_TEST_PATTERNS = ['src/{peppol,locales,adapters}/**/*.test.ts'];
@@ -7,6 +8,8 @@ export default defineConfig({
   test: {
     // Each test file has its own database, and sharing loaded modules saves seconds per file.
     isolate: false,
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 30_000,
     hookTimeout: 60_000,
     projects: [

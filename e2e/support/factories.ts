@@ -78,7 +78,9 @@ export async function openApp(page: Page): Promise<void> {
 /** Opens the app with a stored session of `user`, as after an earlier sign-in. */
 export async function openAppAs(page: Page, user: { email: string }): Promise<void> {
   const { userId, refreshToken } = await callConsole('POST', '/sessions', { email: user.email });
-  await openApp(page);
+  // An empty page of the preview's origin gives access to its storage without starting the app twice.
+  await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
+  await page.goto('/empty');
   await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ userId, refreshToken }));
-  await page.reload();
+  await openApp(page);
 }

@@ -1,9 +1,46 @@
 import { screen, within } from '@testing-library/react-native';
-import { createInvite, createMember, fillField, pressControl } from '../testing/companySteps';
+import { createInvite, createMember, createPendingCompany, fillField, pressControl } from '../testing/companySteps';
 import { createCompany, createTokenPair, createUser } from '../testing/factories';
 import { createErrorReply, fakeApi } from '../testing/fakeApi';
-import { renderSignedInApp } from '../testing/renderApp';
+import { renderApp, renderSignedInApp, serveAccount } from '../testing/renderApp';
 import { enterCode, requestEmailCode } from '../testing/signInSteps';
+
+it('Acceptance check 1: Email sign-in', async () => {
+  serveAccount({ companies: [] });
+  fakeApi.setRoute('POST /auth/email/start', { resendAfterSeconds: 30 });
+  fakeApi.setRoute('POST /auth/email/verify', createTokenPair());
+  await renderApp();
+
+  await requestEmailCode('jana@lipka.sk');
+  await enterCode('123456');
+
+  expect(await screen.findByText('No companies yet')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('POST /auth/email/verify')).toMatchObject([
+    { body: { email: 'jana@lipka.sk', code: '123456' } },
+  ]);
+});
+
+it('Acceptance check 2: Add company', async () => {
+  const companies = [];
+  fakeApi.setRoute('POST /companies', ({ body }) => {
+    companies.push(createPendingCompany(body));
+    return companies[0];
+  });
+  await renderSignedInApp({ companies });
+
+  await pressControl('Add company');
+  await fillField('Company name', 'Penzión Jarabina s.r.o.');
+  await fillField('IČO', '52 104 873');
+  await fillField('DIČ', 'SK2120000014');
+  await pressControl('Save company');
+  await pressControl('Back');
+
+  const card = screen.getByRole('button', { name: /Penzión Jarabina/ });
+  expect(within(card).getByText('Pending registration')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('POST /companies').map(({ body }) => body)).toEqual([
+    { name: 'Penzión Jarabina s.r.o.', ico: '52104873', dic: '2120000014', peppolId: '0245:2120000014' },
+  ]);
+});
 
 const INVITE_CODE = 'K7MP4XQ2';
 

@@ -3,9 +3,42 @@ import { pressControl } from '../testing/companySteps';
 import { createCompany, createWallet } from '../testing/factories';
 import { createInvoiceDetail } from '../testing/invoiceFactories';
 import { renderInbox } from '../testing/invoiceSteps';
-import { advanceTime } from '../testing/phoneEvents';
-import { createTransaction } from '../testing/walletFactories';
-import { creditTopUp, serveWallet } from '../testing/walletSteps';
+import { advanceTime, receivePush } from '../testing/phoneEvents';
+import { createTopUp, createTransaction } from '../testing/walletFactories';
+import { creditTopUp, renderWallet, serveWallet } from '../testing/walletSteps';
+
+describe('Acceptance check 10: Top-up credit', () => {
+  it('shows the top-up as credited and raises the balance by 20 €', async () => {
+    const state = await renderWallet({ wallet: createWallet({ balanceCents: 150 }) });
+    await pressControl('Top up');
+    await pressControl('20 €', 'radio');
+    await pressControl('Continue to payment');
+
+    creditTopUp(state, state.topUps[0].amountCents);
+    await advanceTime(3_100);
+
+    expect(await screen.findByRole('heading', { name: 'Credited' })).toBeOnTheScreen();
+    await pressControl('Done');
+    expect(await screen.findByText('21,50 €')).toBeOnTheScreen();
+  });
+});
+
+describe('Acceptance check 11: Cancelled top-up later paid', () => {
+  it('shows the credit and the new balance when its push arrives', async () => {
+    const state = await renderWallet({ wallet: createWallet({ balanceCents: 150 }), topUps: [createTopUp()] });
+    await pressControl(/Waiting for payment/);
+    await pressControl('Cancel');
+    await pressControl('Cancel top-up');
+    await screen.findByRole('heading', { name: 'Cancelled' });
+
+    creditTopUp(state, 2000);
+    await receivePush({ type: 'top_up_credited', companyId: 'company-1', topUpId: 'top-up-1' });
+
+    expect(await screen.findByRole('heading', { name: 'Credited' })).toBeOnTheScreen();
+    await pressControl('Done');
+    expect(await screen.findByText('21,50 €')).toBeOnTheScreen();
+  });
+});
 
 describe('Acceptance check 12: Insufficient balance', () => {
   async function topUpFromUnchargedRow() {
