@@ -6,7 +6,7 @@ import type { Config } from '../config/config.js';
 import { createDatabase, createPool, type Database } from '../database/database.js';
 import { recordHeartbeat, unlockAbandonedJobs, unlockUnstartedJobs } from './heartbeat.js';
 import type { JobHandler } from './job.js';
-import { nudgeWorkersAfterJobs } from './named-queues.js';
+import { pollAfterJobs } from './named-queues.js';
 import { createTaskList } from './task-list.js';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
@@ -50,7 +50,7 @@ async function runPool({ db, handlers, concurrency, logger, stopSignal }: PoolOp
   events.once('pool:create', ({ workerPool }) => {
     logger.info({ poolId: workerPool.id }, 'job pool started');
     heartbeatTimer = startHeartbeat(db, events, workerPool.id, logger);
-    nudgeWorkersAfterJobs(events, workerPool);
+    pollAfterJobs(events, workerPool);
   });
   const poolEnd = new AbortController();
   const endSignal = AbortSignal.any([stopSignal, poolEnd.signal]);

@@ -2,22 +2,22 @@ import { sql } from 'drizzle-orm';
 import type { WorkerEvents, WorkerPool } from 'graphile-worker';
 import type { Database } from '../database/database.js';
 
-const NUDGE_INTERVAL_MS = 15;
-const NUDGE_DURATION_MS = 300;
+const FAST_POLL_INTERVAL_MS = 15;
+const FAST_POLL_DURATION_MS = 300;
 
 /**
  * graphile-worker looks for the next job before it has unlocked the finished job's queue, and one worker's search
  * hides every queue from the others. Either would leave a due job waiting for the next poll, so an idle worker
  * searches again for a short time after each job.
  */
-export function nudgeWorkersAfterJobs(events: WorkerEvents, workerPool: WorkerPool): void {
+export function pollAfterJobs(events: WorkerEvents, workerPool: WorkerPool): void {
   let lastActivityMs = -Infinity;
   const recordActivity = (): void => void (lastActivityMs = performance.now());
   events.on('job:start', recordActivity).on('job:complete', recordActivity);
 
   const timer = setInterval(() => {
-    if (performance.now() - lastActivityMs < NUDGE_DURATION_MS) workerPool.nudge(1);
-  }, NUDGE_INTERVAL_MS).unref();
+    if (performance.now() - lastActivityMs < FAST_POLL_DURATION_MS) workerPool.nudge(1);
+  }, FAST_POLL_INTERVAL_MS).unref();
   events.once('worker:release', () => clearInterval(timer));
 }
 
