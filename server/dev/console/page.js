@@ -25,7 +25,8 @@ function renderList(id, rows) {
 
 function renderOptions(name, options) {
   for (const select of document.querySelectorAll(`[data-options="${name}"]`)) {
-    const selectedValue = select.value;
+    // A new first option is a new top-up, which is the one to credit next.
+    const selectedValue = options[0]?.[0] === select.options[0]?.value ? select.value : undefined;
     select.replaceChildren(...options.map(([value, text]) => new Option(text, value, false, value === selectedValue)));
   }
 }
