@@ -21,11 +21,9 @@ export function sendError(error: FastifyError, _request: FastifyRequest, reply: 
   const statusCode = error instanceof z.ZodError ? 400 : (error.statusCode ?? 500);
   const category = getCategory(statusCode);
   const retryable = category === 'TEMPORARY';
-  reply
-    .status(statusCode)
-    .send({
-      error: { category, code: `SAPI-${statusCode}`, message: error.message, retryable, correlation_id: randomUUID() },
-    });
+  reply.status(statusCode).send({
+    error: { category, code: `SAPI-${statusCode}`, message: error.message, retryable, correlation_id: randomUUID() },
+  });
 }
 
 const pageQuerySchema = z.object({

@@ -16,13 +16,11 @@ export async function closeWallet(tx: Transaction, clock: Clock, companyId: stri
 
   if (walletBalanceCents === 0) return;
   const createdAt = clock.now();
-  await tx
-    .insert(claims)
-    .values({
-      reason: 'closing_refund',
-      companyId,
-      amountCents: walletBalanceCents,
-      paidOn: getLocalDate(createdAt),
-      createdAt,
-    });
+  await tx.insert(claims).values({
+    reason: 'closing_refund',
+    companyId,
+    amountCents: walletBalanceCents,
+    paidOn: getLocalDate(createdAt),
+    createdAt,
+  });
 }
