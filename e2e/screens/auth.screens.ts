@@ -47,6 +47,10 @@ test('Add an email', async ({ page, t, capture }) => {
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
   await page.getByText(t('settings:addEmail')).click();
   await capture('add-email', { isFilled: true });
+  await page.getByRole('textbox', { name: t('auth:email.label') }).fill(createEmailAddress());
+  await page.getByRole('button', { name: t('auth:email.submit') }).click();
+  await expect(page.getByLabel(t('auth:code.label'))).toBeAttached();
+  await capture('add-email-code', { isFilled: true });
 });
 
 test('Launch', async ({ page, t, capture }) => {

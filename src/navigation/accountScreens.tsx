@@ -1,3 +1,4 @@
+import { AddEmailCodeScreen } from '../features/auth/screens/AddEmailCodeScreen';
 import { AddEmailScreen } from '../features/auth/screens/AddEmailScreen';
 import { CloseCompanyScreen } from '../features/companies/screens/CloseCompanyScreen';
 import { CompanyPickerScreen } from '../features/companies/screens/CompanyPickerScreen';
@@ -21,5 +22,6 @@ export const accountScreens = (
     <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
     <RootStack.Screen name="AddEmail" component={AddEmailScreen} />
+    <RootStack.Screen name="AddEmailCode" component={AddEmailCodeScreen} />
   </>
 );

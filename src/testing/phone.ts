@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 function createPhoneState() {
   return {
@@ -20,7 +20,7 @@ function createPhoneState() {
 /** The state behind the mocked native modules. Tests set and read it directly. */
 export const phone = createPhoneState();
 
-type PhoneEvent = 'appState' | 'network' | 'pushReceived' | 'pushOpened' | 'pushToken';
+type PhoneEvent = 'appState' | 'backButton' | 'network' | 'pushReceived' | 'pushOpened' | 'pushToken';
 
 const listeners = new Set<{ event: PhoneEvent; listener: (value: never) => void }>();
 
@@ -34,6 +34,11 @@ export function emitPhoneEvent(event: PhoneEvent, value: unknown) {
   for (const subscription of [...listeners]) {
     if (subscription.event === event) subscription.listener(value as never);
   }
+}
+
+/** Calls the listeners of the back button, newest first, until one consumes the event. */
+export function emitBackButtonEvent() {
+  return [...listeners].reverse().some(({ event, listener }) => event === 'backButton' && listener(undefined as never));
 }
 
 export function offerBankLink(url: string) {
@@ -54,6 +59,9 @@ export function setPlatform(platform: typeof Platform.OS, androidApiLevel = 35) 
 export function resetPhone() {
   Object.assign(phone, createPhoneState());
   setPlatform(PRESET_PLATFORM);
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_type, listener) => addPhoneListener('backButton', listener));
   AppState.currentState = 'active';
   jest
     .mocked(AppState.addEventListener)

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createNotification } from './native/notifications';
-import { emitPhoneEvent, phone } from './phone';
+import { emitBackButtonEvent, emitPhoneEvent, phone } from './phone';
 
 /** Runs the fake timers for durationMs, with the promises and renders that they cause. */
 export async function advanceTime(durationMs: number) {
@@ -16,6 +16,11 @@ export async function setNetworkConnected(isConnected: boolean) {
 export async function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
   await act(async () => emitPhoneEvent('appState', state));
+}
+
+/** Resolves to true when the app consumes the event. */
+export function pressAndroidBackButton() {
+  return act(async () => emitBackButtonEvent());
 }
 
 export async function receivePush(payload: object) {

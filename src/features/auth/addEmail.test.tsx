@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../testing/factories';
 import { createErrorReply, fakeApi } from '../../testing/fakeApi';
+import { pressAndroidBackButton } from '../../testing/phoneEvents';
 import { renderSignedInApp } from '../../testing/renderApp';
 import { enterCode, submitEmail } from '../../testing/signInSteps';
 
@@ -39,5 +40,12 @@ it('explains that the address belongs to another account', async () => {
 it('keeps the typed address when the user goes back from the code', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('jana@lipka.sk');
+});
+
+it('returns from the code to the address on the Android back button', async () => {
+  await pressAndroidBackButton();
+
+  expect(screen.queryByLabelText('6-digit code')).toBeNull();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('jana@lipka.sk');
 });

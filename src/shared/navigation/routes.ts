@@ -39,6 +39,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   DeleteAccount: undefined;
   AddEmail: undefined;
+  AddEmailCode: { email: string; resendAfterSeconds: number };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -9,22 +9,16 @@ interface HeaderBarProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
-  onBack?: () => void;
 }
 
 /** The header of a pushed screen; pass it to Screen as header. */
-export function HeaderBar({ title, subtitle, actions, onBack }: HeaderBarProps): ReactElement {
+export function HeaderBar({ title, subtitle, actions }: HeaderBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3">
-      <IconButton
-        icon="chevron-back"
-        color="foreground"
-        label={t('actions.back')}
-        onPress={onBack ?? navigation.goBack}
-      />
+      <IconButton icon="chevron-back" color="foreground" label={t('actions.back')} onPress={navigation.goBack} />
       <View className="flex-1 py-1">
         <Text role="heading" variant="subheading" weight="bold" numberOfLines={1}>
           {title}

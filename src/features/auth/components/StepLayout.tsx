@@ -11,14 +11,13 @@ interface StepLayoutProps {
   icon: IconName;
   title: string;
   description: string;
-  onBack?: () => void;
   children: ReactNode;
 }
 
 /** The content starts at the top, so that the keyboard covers neither the field nor the button. */
 export function StepLayout(props: StepLayoutProps): ReactElement {
   return (
-    <Screen background="surface" header={<HeaderBar title={props.screenTitle} onBack={props.onBack} />}>
+    <Screen background="surface" header={<HeaderBar title={props.screenTitle} />}>
       <View className="gap-6 px-2 pt-4">
         <View className="items-start gap-2">
           <IconTile icon={props.icon} tone="tint" />
