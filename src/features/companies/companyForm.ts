@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { removeWhitespace } from '../../shared/format/identifiers';
 
 const PEPPOL_SCHEME_PREFIX = '0245:';
@@ -45,19 +45,25 @@ export function hasDicChecksumError(dicText: string): boolean {
   return DIC_PATTERN.test(dic) && Number(dic) % 11 !== 0;
 }
 
-export function createCompanySchema(t: TFunction<'companies'>): z.ZodType<CompanyFormValues, CompanyFormValues> {
+export function createCompanySchema(t: TFunction<'companies'>): z.ZodType<CompanyFormValues> {
   return z
     .object({
       name: z.string().trim().min(1, t('setup.errors.name')),
-      ico: z.string().overwrite(removeWhitespace).regex(ICO_PATTERN, t('setup.errors.ico')),
-      dic: z.string().overwrite(normalizeDic).regex(DIC_PATTERN, t('setup.errors.dic')),
+      ico: z
+        .string()
+        .transform(removeWhitespace)
+        .pipe(z.string().regex(ICO_PATTERN, t('setup.errors.ico'))),
+      dic: z
+        .string()
+        .transform(normalizeDic)
+        .pipe(z.string().regex(DIC_PATTERN, t('setup.errors.dic'))),
       peppolId: z
         .string()
-        .overwrite(normalizePeppolId)
-        .regex(/^0245:\d{10}$/, t('setup.errors.peppolId')),
+        .transform(normalizePeppolId)
+        .pipe(z.string().regex(/^0245:\d{10}$/, t('setup.errors.peppolId'))),
     })
     .refine(({ dic, peppolId }) => !DIC_PATTERN.test(dic) || peppolId === derivePeppolId(dic), {
       path: ['peppolId'],
-      error: t('setup.errors.peppolIdMismatch'),
+      message: t('setup.errors.peppolIdMismatch'),
     });
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const pushPayloadSchema = z.object({
   // Not an enum: a type that a later server adds still opens its company.

@@ -1,4 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz';
+// formatInTimeZone would import all of date-fns.
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -16,7 +17,7 @@ const PATTERNS = {
 
 /** Returns the YYYY-MM-DD date in Bratislava. Here and below, value is such a date or an ISO 8601 timestamp. */
 export function getLocalDate(value: string): string {
-  return CALENDAR_DATE.test(value) ? value : formatInTimeZone(value, TIME_ZONE, 'yyyy-MM-dd');
+  return CALENDAR_DATE.test(value) ? value : format(toZonedTime(value, TIME_ZONE), 'yyyy-MM-dd');
 }
 
 export function getToday(): string {
@@ -59,7 +60,7 @@ export function formatMonth(value: string): string {
 
 /** "9:38", in Bratislava. */
 export function formatTime(timestamp: string): string {
-  return formatInTimeZone(timestamp, TIME_ZONE, 'H:mm');
+  return format(toZonedTime(timestamp, TIME_ZONE), 'H:mm');
 }
 
 export function formatDateTime(timestamp: string): string {

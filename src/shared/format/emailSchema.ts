@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Parses a typed email address to its trimmed, lower-case form. */
-export function createEmailSchema(errorMessage: string): z.ZodType<string, string> {
-  return z.string().trim().toLowerCase().pipe(z.email(errorMessage));
+export function createEmailSchema(errorMessage: string): z.ZodString {
+  return z.string().trim().toLowerCase().email(errorMessage);
 }

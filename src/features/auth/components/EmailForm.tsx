@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ApiError } from '../../../shared/api/apiError';
 import { createEmailSchema } from '../../../shared/format/emailSchema';
 import { getErrorMessage } from '../../../shared/format/errorMessage';
@@ -10,17 +10,16 @@ import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/FormTextField';
 
 interface EmailFormProps {
-  defaultEmail?: string;
   /** Receives the address trimmed and in lower case. A rejection is shown under the field. */
   onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailForm({ defaultEmail = '', onSubmit }: EmailFormProps): ReactElement {
+export function EmailForm({ onSubmit }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const schema = z.object({ email: createEmailSchema(t('email.invalid')) });
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email: defaultEmail },
+    defaultValues: { email: '' },
   });
 
   const submitForm = handleSubmit(async ({ email }) => {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getErrorMessage } from '../../../shared/format/errorMessage';
 import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/FormTextField';
@@ -21,7 +21,10 @@ function InviteCodeForm({ onAccepted }: { onAccepted: () => void }): ReactElemen
   const { t } = useTranslation('companies');
   const acceptance = useAcceptInvite();
   const schema = z.object({
-    code: z.string().overwrite(normalizeInviteCode).length(INVITE_CODE_LENGTH, t('invite.codeLengthError')),
+    code: z
+      .string()
+      .transform(normalizeInviteCode)
+      .pipe(z.string().length(INVITE_CODE_LENGTH, t('invite.codeLengthError'))),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { code: '' } });
 
