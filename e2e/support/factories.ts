@@ -81,6 +81,10 @@ export async function openAppAs(page: Page, user: { email: string }): Promise<vo
   // An empty page of the preview's origin gives access to its storage without starting the app twice.
   await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
   await page.goto('/empty');
-  await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ userId, refreshToken }));
+  const storedItems = { session: JSON.stringify({ userId, refreshToken }), [`user/${userId}/isSignedIn`]: 'true' };
+  await page.evaluate(
+    (items) => Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value)),
+    storedItems,
+  );
   await openApp(page);
 }

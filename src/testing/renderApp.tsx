@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createDeviceServices } from '../adapters/createDeviceServices';
 import { App } from '../App';
 import type { Schemas } from '../shared/api/schemas';
+import { createUserStorage } from '../shared/storage/userStorage';
 import { hideToast } from '../shared/ui/toastStore';
 import { createCompany, createTokenPair, createUser, createWallet } from './factories';
 import { API_URL, fakeApi } from './fakeApi';
@@ -66,15 +67,16 @@ export async function renderApp() {
 
 export async function renderSignedInApp(account: Account = {}) {
   const user = serveAccount(account);
+  await createUserStorage(user.id);
   phone.keychain.set('session', JSON.stringify({ userId: user.id, refreshToken: 'stored-refresh-token' }));
   await renderApp();
 }
 
 /** Closes the app once its cache is written, runs whileClosed, and launches it again. */
-export async function restartApp(whileClosed?: () => void) {
+export async function restartApp(whileClosed?: () => unknown) {
   await advanceTime(2_000);
   screen.unmount();
   hideToast();
-  whileClosed?.();
+  await whileClosed?.();
   await renderApp();
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { unregisterForNotificationsAsync } from 'expo-notifications';
 import { createTokenPair, createUser } from '../../testing/factories';
@@ -59,6 +60,31 @@ describe('restart', () => {
 
     expect(screen.getByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
     expect(await readStoredData()).not.toContain(SUPPLIER_NAME);
+  });
+});
+
+describe('reinstall that keeps the keychain', () => {
+  it('opens Sign-in', async () => {
+    await restartApp(() => AsyncStorage.clear());
+
+    expect(screen.getByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+  });
+
+  it('revokes the session of the previous installation', async () => {
+    await restartApp(() => AsyncStorage.clear());
+
+    expect(fakeApi.getRequests(SIGN_OUT_ROUTE)).toContainEqual(
+      expect.objectContaining({ body: { refreshToken: 'refresh-token' } }),
+    );
+    expect([...phone.keychain.values()].join()).not.toContain('refresh-token');
+  });
+});
+
+describe('update', () => {
+  it('stays signed in with the data of a release that stored no isSignedIn key', async () => {
+    await restartApp(() => AsyncStorage.removeItem('user/user-1/isSignedIn'));
+
+    expect(await screen.findByText(SUPPLIER_NAME)).toBeOnTheScreen();
   });
 });
 

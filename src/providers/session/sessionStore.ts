@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import { createAccessTokenManager } from '../../shared/api/accessTokenManager';
 import { createSessionClient } from '../../shared/api/createSessionClient';
 import type { Schemas } from '../../shared/api/schemas';
-import { eraseUserStorage } from '../../shared/storage/userStorage';
+import { createUserStorage, eraseUserStorage, hasUserStorage } from '../../shared/storage/userStorage';
 import { createRevocationQueue } from './revocationQueue';
 import type { Session } from './useSession';
 
@@ -71,9 +71,13 @@ export function createSessionStore(
         // An unreadable keychain entry leads to Sign-in, which replaces it.
         const json = await tokenStore.getItem('session').catch(() => null);
         const session = json ? createSession(JSON.parse(json) as StoredSession) : null;
-        set({ isRestored: true, session });
+        // On iOS the keychain survives an uninstall and AsyncStorage does not. A read error keeps the session.
+        const isReinstalled = session !== null && !(await hasUserStorage(session.userId).catch(() => true));
+        if (isReinstalled) await session.signOut();
+        set({ isRestored: true, session: isReinstalled ? null : session });
       },
       async signIn(tokenPair) {
+        await createUserStorage(tokenPair.userId);
         await saveSession(tokenPair);
         set({ session: createSession(tokenPair), wasSessionRejected: false });
       },
