@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { setPushDeliveryEnabled } from '../../modules/push-delivery/setPushDeliveryEnabled';
 import { emitPhoneEvent, phone, setPlatform } from '../testing/phone';
 import { createDevicePushService } from './devicePushService';
 
@@ -62,4 +63,31 @@ it('unregisters the device and removes its notifications', async () => {
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+it('disables delivery on Android when the token cannot be deleted', async () => {
+  setPlatform('android');
+  jest.mocked(Notifications.unregisterForNotificationsAsync).mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(push.unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+
+  expect(setPushDeliveryEnabled).toHaveBeenLastCalledWith(false);
+});
+
+it('enables delivery on Android at the next registration', async () => {
+  setPlatform('android');
+  await push.unregister();
+
+  await push.register();
+
+  expect(setPushDeliveryEnabled).toHaveBeenLastCalledWith(true);
+});
+
+it('does not call the Android delivery module on iOS', async () => {
+  setPlatform('ios');
+
+  await push.register();
+  await push.unregister();
+
+  expect(setPushDeliveryEnabled).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { setPushDeliveryEnabled } from '../../modules/push-delivery/setPushDeliveryEnabled';
 import { i18n } from '../locales/i18n';
 import type { PushPermission, PushRegistration, PushService } from '../services/pushService';
 
@@ -20,6 +21,7 @@ async function getPermission(): Promise<PushPermission> {
 
 async function registerDevice(): Promise<PushRegistration | null> {
   if (Platform.OS === 'android') {
+    await setPushDeliveryEnabled(true);
     // Android 13 shows the permission prompt only after a channel exists.
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: i18n.t('app:push.channelName'),
@@ -29,6 +31,16 @@ async function registerDevice(): Promise<PushRegistration | null> {
   }
   const isGranted = (await getPermission()) === 'granted' || (await Notifications.requestPermissionsAsync()).granted;
   return isGranted ? createRegistration(await Notifications.getDevicePushTokenAsync()) : null;
+}
+
+async function unregisterDevice(): Promise<void> {
+  Notifications.clearLastNotificationResponse();
+  await Promise.all([
+    // Deleting an FCM token needs a network, so after an offline sign-out the token stays valid.
+    Platform.OS === 'android' && setPushDeliveryEnabled(false),
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
 }
 
 export function createDevicePushService(): PushService {
@@ -44,13 +56,7 @@ export function createDevicePushService(): PushService {
   return {
     getPermission,
     register: registerDevice,
-    async unregister() {
-      Notifications.clearLastNotificationResponse();
-      await Promise.all([
-        Notifications.dismissAllNotificationsAsync(),
-        Notifications.unregisterForNotificationsAsync(),
-      ]);
-    },
+    unregister: unregisterDevice,
     openSystemSettings: openSettings,
     onTokenChange(handler) {
       const subscription = Notifications.addPushTokenListener((token) => handler(createRegistration(token)));

@@ -17,6 +17,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 96 }),
 }));
 
+// The test renderer creates no native views, and the bottom sheet warns about a scroll view without a handle.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  findNodeHandle: (component) => (component ? 1 : null),
+}));
+
 jest.mock('expo-file-system', () => jest.requireActual('./native/fileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./native/fileSystem'));
 jest.mock('expo-notifications', () => jest.requireActual('./native/notifications'));
@@ -41,13 +47,25 @@ jest.mock('expo-intent-launcher', () => ({
 jest.mock('../../modules/universal-link/openUniversalLink', () => ({
   openUniversalLink: jest.fn(async (url) => jest.requireActual('./phone').offerBankLink(url)),
 }));
+jest.mock('../../modules/push-delivery/setPushDeliveryEnabled', () => ({
+  setPushDeliveryEnabled: jest.fn(async () => {}),
+}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
+const FRAME_DURATION_MS = 16;
+
 setUpTests();
+// The mock of react-native-worklets runs a frame every millisecond of fake time.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+// The preset's mock records every call, and React's scheduler calls it for each component.
+performance.now = Date.now;
+jest.spyOn(console, 'warn');
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -55,3 +73,5 @@ beforeEach(async () => {
   resetPhone();
   await AsyncStorage.clear();
 });
+
+afterEach(() => expect(console.warn).not.toHaveBeenCalled());
