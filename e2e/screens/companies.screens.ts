@@ -10,13 +10,17 @@ import {
   sendInvoice,
 } from '../support/factories';
 import { callConsole, waitForEmailCode } from '../support/mockServers';
-import { test } from '../support/screens';
+import { patchResponses, test } from '../support/screens';
 
 async function openRegistration(page, t, owner, company) {
   await owner.callApi('PUT', '/me/active-company', { companyId: company.id });
   await openAppAs(page, owner);
   await openTab(page, t('common:tabs.settings'));
   await page.getByRole('button', { name: t('settings:company.registrationDescription') }).click();
+}
+
+function patchCompanies(page, changes) {
+  return patchResponses(page, '/companies', ({ items }) => ({ items: items.map((item) => ({ ...item, ...changes })) }));
 }
 
 test('first company', async ({ page, t, capture }) => {
@@ -87,6 +91,25 @@ test('registration of an active DIČ', async ({ page, t, capture }) => {
   await pressButton(page, t('companies:remove.title'));
   await expect(page.getByText(t('companies:remove.heading'))).toBeVisible();
   await capture('company-removal');
+});
+
+test('registration while activating', async ({ page, t, capture }) => {
+  const owner = await createUser();
+  await patchCompanies(page, { registrationStep: 'activating' });
+  await openRegistration(page, t, owner, await createPendingCompany(owner));
+
+  await expect(page.getByText(t('companies:registration.summary.activating.title'))).toBeVisible();
+  await capture('registration-activating', { isFilled: true });
+});
+
+test('registration of a suspended company', async ({ page, t, capture }) => {
+  const company = await createCompany();
+  await patchCompanies(page, { status: 'suspended' });
+  await openAppAs(page, company.owner);
+
+  await page.getByRole('button', { name: t('invoices:inbox.contactSupport') }).click();
+  await expect(page.getByText(t('companies:registration.summary.suspended.title'))).toBeVisible();
+  await capture('registration-suspended', { isFilled: true });
 });
 
 test('picker sheet', async ({ page, t, capture }) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { LONG_COMPANY_NAME, openTab, pressButton } from '../support/companySteps';
 import { addMember, createCompany, createEmailAddress, createUser, openAppAs } from '../support/factories';
-import { failApiCalls, stallApiCalls, test } from '../support/screens';
+import { failApiCalls, patchResponses, stallApiCalls, test } from '../support/screens';
 
 test('members', async ({ page, t, capture }) => {
   const company = await createCompany();
@@ -48,6 +48,22 @@ test('members with long names', async ({ page, t, capture }) => {
   await capture('members-long', { isFilled: true });
   await openTab(page, t('common:tabs.settings'));
   await capture('settings-long', { isFilled: true });
+});
+
+test('sheet with a 258-character title', async ({ page, t, capture }) => {
+  const email = `${'maria.magdalena.podhradska'.repeat(10).slice(0, 244)}@lipka.example`;
+  const company = await createCompany();
+  await company.owner.callApi('POST', `/companies/${company.id}/invites`, {
+    email: createEmailAddress(),
+    role: 'operator',
+  });
+  await patchResponses(page, `/companies/${company.id}/invites`, ({ items }) => ({ items: [{ ...items[0], email }] }));
+  await openAppAs(page, company.owner);
+  await openTab(page, t('common:tabs.members'));
+
+  await pressButton(page, t('members:manageInvite', { email }));
+  await expect(page.getByRole('button', { name: t('common:actions.close'), exact: true })).toBeInViewport({ ratio: 1 });
+  await capture('members-sheet-long-title', { isFilled: true });
 });
 
 test('members while loading', async ({ page, t, capture }) => {

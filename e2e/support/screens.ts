@@ -6,7 +6,7 @@ import { sk } from '../../src/locales/sk/namespaces';
 import { API_URL } from './addresses';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Longer than the longest transition. */
 const TRANSITION_WAIT_MS = 400;
 
@@ -79,4 +79,12 @@ export async function failApiCalls(page: Page, pattern: RegExp): Promise<void> {
     (url) => url.origin === API_URL && pattern.test(url.pathname),
     (route) => route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
   );
+}
+
+/** Changes the JSON responses of `path`, for a state that is transient or that only an administrator can cause. */
+export async function patchResponses(page: Page, path: string, patchBody): Promise<void> {
+  await page.route(API_URL + path, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: patchBody(await response.json()) });
+  });
 }

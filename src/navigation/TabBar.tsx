@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabParamList } from '../shared/navigation/routes';
-import { MIN_BOTTOM_INSET, TAB_BAR_HEIGHT } from '../shared/theme/tokens';
+import { MAX_TAB_FONT_SCALE, MIN_BOTTOM_INSET, TAB_BAR_HEIGHT } from '../shared/theme/tokens';
 import { Icon } from '../shared/ui/Icon';
 import { Text } from '../shared/ui/Text';
 import { Touchable } from '../shared/ui/Touchable';
@@ -40,12 +40,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={t(labelKey)}
               aria-selected={isSelected}
+              // On iOS, a long press shows the label at the user's full text size.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
               onPress={() => selectTab(route)}
               className="flex-1"
             >
               <View className="items-center justify-center gap-1" style={{ height: TAB_BAR_HEIGHT }}>
                 <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-                <Text variant="badge" weight="semibold" color={color} numberOfLines={1}>
+                <Text
+                  variant="badge"
+                  weight="semibold"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+                >
                   {t(labelKey)}
                 </Text>
               </View>

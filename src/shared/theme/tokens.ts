@@ -86,5 +86,7 @@ export const SHADOWS = {
 
 export const MAX_CONTENT_WIDTH = 430;
 export const MAX_FONT_SCALE = 1.5;
+/** The largest scale at which every tab label fits a quarter of a 320 dp screen. */
+export const MAX_TAB_FONT_SCALE = 1.25;
 export const TAB_BAR_HEIGHT = 60;
 export const MIN_BOTTOM_INSET = 8;
