@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
-import { createInvite, createMember, createPendingCompany, fillField, pressControl } from '../testing/companySteps';
+import { createInvite, createMember, createPendingCompany } from '../testing/companySteps';
+import { fillField, pressControl } from '../testing/controlSteps';
 import { createCompany, createTokenPair, createUser } from '../testing/factories';
 import { createErrorReply, fakeApi } from '../testing/fakeApi';
 import { renderApp, renderSignedInApp, serveAccount } from '../testing/renderApp';

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import Share from 'react-native-share';
+import { pressControl } from '../testing/controlSteps';
 import { createCompany } from '../testing/factories';
 import { createInvoiceDetail } from '../testing/invoiceFactories';
 import {
   createInvoices,
   getInvoiceRow,
   getPaidRequests,
-  pressButton,
   renderInbox,
   renderInvoiceDetail,
   swipeInvoice,
@@ -33,7 +33,7 @@ describe('Acceptance check 3: Invoice arrival', () => {
   it('shows the balance less the fee', async () => {
     await deliverInvoice();
 
-    await pressButton(/switch company/);
+    await pressControl(/switch company/);
 
     expect(await screen.findByText('0,90 €')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('Acceptance check 4: Mark paid and undo', () => {
     await swipeInvoice('invoice-1');
     expect(getInvoiceRow('FA-1')).toHaveTextContent(/Paid/);
     await advanceTime(4_900);
-    await pressButton('Undo');
+    await pressControl('Undo');
     await advanceTime(10_000);
 
     expect(getInvoiceRow('FA-1')).toHaveTextContent(/Unpaid/);
@@ -87,7 +87,7 @@ describe('Acceptance check 6: Pay', () => {
       variableSymbol: '0020270014',
     });
 
-    await pressButton(/^Pay 1/);
+    await pressControl(/^Pay 1/);
 
     expect(phone.offeredBankLinks).toEqual([
       expect.stringContaining('https://payme.sk/?V=1&IBAN=SK8999990000002946118305&AM=1240.50&CC=EUR&VS=0020270014&'),
@@ -99,7 +99,7 @@ describe('Acceptance check 7: Share', () => {
   it('offers the PDF and the XML in one share sheet', async () => {
     await renderInvoiceDetail({ number: 'FV/2027/01', fileBaseName: 'FV-2027-01' });
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(Share.open).toHaveBeenCalledTimes(1);
     const { urls } = jest.mocked(Share.open).mock.calls[0][0];

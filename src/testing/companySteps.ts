@@ -1,10 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '../shared/api/schemas';
 import { createCompany } from './factories';
-import { advanceTime } from './phoneEvents';
-
-/** Long enough for a request, a navigation and a sheet's first frame. */
-const SETTLE_TIME_MS = 50;
 
 export function createPendingCompany(overrides: Partial<Schemas['Company']> = {}) {
   return createCompany({
@@ -37,16 +32,4 @@ export function createInvite(overrides: Partial<Schemas['Invite']> = {}): Schema
     createdAt: '2027-01-09T10:00:00.000Z',
     ...overrides,
   };
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(SETTLE_TIME_MS);
-}
-
-export async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  fireEvent.changeText(field, text);
-  fireEvent(field, 'blur', { nativeEvent: {} });
-  await advanceTime(1);
 }

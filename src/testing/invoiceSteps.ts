@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { Schemas } from '../shared/api/schemas';
+import { pressControl } from './controlSteps';
 import { fakeApi } from './fakeApi';
 import { createInvoiceDetail, createInvoiceSummary } from './invoiceFactories';
 import { advanceTime } from './phoneEvents';
@@ -79,22 +80,12 @@ export function getInvoiceRow(text: string) {
   return screen.getByRole('button', { name: text });
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await advanceTime(50);
-}
-
-export async function selectFilter(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(50);
-}
-
 export async function renderInvoiceDetail(
   overrides: Partial<InvoiceDetail> = {},
   account?: Parameters<typeof renderSignedInApp>[0],
 ) {
   const [invoice] = await renderInbox([createInvoiceDetail(overrides)], account);
-  await pressButton(invoice.supplierName ?? invoice.senderPeppolId);
+  await pressControl(invoice.supplierName ?? invoice.senderPeppolId);
   await advanceTime(50);
   return invoice;
 }

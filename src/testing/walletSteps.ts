@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import type { Schemas } from '../shared/api/schemas';
-import { pressControl } from './companySteps';
+import { pressControl } from './controlSteps';
 import { createWallet } from './factories';
 import { fakeApi } from './fakeApi';
 import { advanceTime } from './phoneEvents';

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Modal } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal } from 'react-native';
 import '../../locales/i18n';
-import { advanceTime } from '../../testing/phoneEvents';
+import { pressControl } from '../../testing/controlSteps';
+import { advanceTime, pressAndroidBackButton } from '../../testing/phoneEvents';
 import { Button } from './Button';
 import { OverlayProvider } from './OverlayProvider';
 import { Sheet } from './Sheet';
@@ -32,21 +33,15 @@ function DialogExample({ onAnswer }) {
   return <Button label="Open" onPress={() => confirm(options).then(onAnswer)} />;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
-
 beforeEach(() => jest.useFakeTimers());
 
 describe('Sheet', () => {
   it('consumes the Android back button and closes', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
     render(<SheetExample onClose={onClose} />, { wrapper: OverlayProvider });
-    await pressButton('Open');
+    await pressControl('Open');
 
-    const isConsumed = await act(async () => addListener.mock.lastCall[1]());
+    const isConsumed = await pressAndroidBackButton();
 
     expect(isConsumed).toBe(true);
     expect(onClose).toHaveBeenCalledTimes(1);
@@ -57,7 +52,7 @@ describe('Sheet', () => {
     render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
     dismissKeyboard.mockClear();
 
-    await pressButton('Open');
+    await pressControl('Open');
 
     expect(dismissKeyboard).toHaveBeenCalled();
   });
@@ -65,17 +60,17 @@ describe('Sheet', () => {
   it('hides the screen behind it from screen readers', async () => {
     render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
 
-    await pressButton('Open');
+    await pressControl('Open');
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
 
   it('opens again after it was closed', async () => {
     render(<SheetExample onClose={jest.fn()} />, { wrapper: OverlayProvider });
-    await pressButton('Open');
-    await pressButton('Close');
+    await pressControl('Open');
+    await pressControl('Close');
 
-    await pressButton('Open');
+    await pressControl('Open');
 
     expect(screen.getByText('Content')).toBeOnTheScreen();
   });
@@ -85,7 +80,7 @@ describe('useConfirm', () => {
   it('resolves to false on the Android back button', async () => {
     const onAnswer = jest.fn();
     render(<DialogExample onAnswer={onAnswer} />, { wrapper: OverlayProvider });
-    await pressButton('Open');
+    await pressControl('Open');
 
     await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
 

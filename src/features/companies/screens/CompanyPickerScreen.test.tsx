@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createCompany, createUser } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { advanceTime, openPush } from '../../../testing/phoneEvents';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { createMember, createPendingCompany, fillField, pressControl } from '../../../testing/companySteps';
+import { createMember, createPendingCompany } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { advanceTime } from '../../../testing/phoneEvents';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createErrorReply, failConnection, fakeApi } from '../../../testing/fakeApi';
 import { renderSignedInApp } from '../../../testing/renderApp';
 

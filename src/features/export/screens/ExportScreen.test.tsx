@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import Share from 'react-native-share';
-import { pressControl } from '../../../testing/companySteps';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { failConnection, fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { phone } from '../../../testing/phone';

@@ -1,19 +1,15 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { Modal } from 'react-native';
+import { pressControl } from '../../../testing/controlSteps';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { createInvoice, createInvoiceDetail } from '../../../testing/invoiceFactories';
-import {
-  getPaidRequests,
-  pressButton,
-  renderInbox,
-  renderInvoiceDetail,
-  swipeInvoice,
-} from '../../../testing/invoiceSteps';
+import { getPaidRequests, renderInbox, renderInvoiceDetail, swipeInvoice } from '../../../testing/invoiceSteps';
 import { phone, setPlatform } from '../../../testing/phone';
 import { advanceTime } from '../../../testing/phoneEvents';
 import { restartApp } from '../../../testing/renderApp';
 
-const pressPay = () => pressButton(/^Pay( \d.*)?$/);
+const pressPay = () => pressControl(/^Pay( \d.*)?$/);
 const getOfferedPaths = () => phone.offeredBankLinks.map((link) => new URL(link).pathname);
 const createLink = (overrides) => ({ ...createInvoice({ id: 'invoice-2' }), isIdentical: false, ...overrides });
 
@@ -22,7 +18,7 @@ describe('Pay', () => {
     await renderInvoiceDetail();
 
     await pressPay();
-    await pressButton('Not yet');
+    await pressControl('Not yet');
     await advanceTime(10_000);
 
     expect(fakeApi.getRequests('POST /invoices/invoice-1/payment-starts')).toHaveLength(1);
@@ -34,7 +30,7 @@ describe('Pay', () => {
 
     await pressPay();
     expect(screen.getByText('Did you pay?')).toBeOnTheScreen();
-    await pressButton('Mark paid');
+    fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Mark paid' }));
     await advanceTime(5_000);
 
     expect(invoice.paymentStatus).toBe('paid');
@@ -46,7 +42,7 @@ describe('Pay', () => {
 
     await restartApp();
     expect(await screen.findByText('Did you pay?')).toBeOnTheScreen();
-    await pressButton('Not yet');
+    await pressControl('Not yet');
     await restartApp();
     await advanceTime(50);
 
@@ -78,7 +74,7 @@ describe('Pay', () => {
     await renderInvoiceDetail();
 
     await pressPay();
-    await pressButton('Open payment link');
+    await pressControl('Open payment link');
 
     expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^https:\/\/payme\.sk\/\?V=1&/));
   });
@@ -108,7 +104,7 @@ describe('Pay', () => {
     fakeApi.setRoute('GET /invoices/:invoiceId', hangRequest);
     await pressPay();
 
-    await pressButton('Back');
+    await pressControl('Back');
     await advanceTime(5_000);
 
     expect(getOfferedPaths()).toEqual([]);
@@ -130,7 +126,7 @@ describe('Pay', () => {
     await pressPay();
     expect(within(await screen.findByLabelText('Before you pay')).getByText(expectedText)).toBeOnTheScreen();
     expect(getOfferedPaths()).toEqual([]);
-    await pressButton('Continue anyway');
+    await pressControl('Continue anyway');
 
     expect(getOfferedPaths()).toEqual(['/']);
   });
@@ -139,7 +135,7 @@ describe('Pay', () => {
     const original = createInvoiceDetail({ id: 'invoice-2', number: 'FA-ORIGINAL' });
     await renderInbox([createInvoiceDetail({ number: 'FA-CORRECTED', correctedInvoice: createLink() }), original]);
     await swipeInvoice('invoice-2');
-    await pressButton('FA-CORRECTED');
+    await pressControl('FA-CORRECTED');
 
     await pressPay();
 
@@ -149,9 +145,9 @@ describe('Pay', () => {
   it('asks about a changed account before it shows the QR code', async () => {
     await renderInvoiceDetail({ warnings: ['iban_changed'], previousIbans: ['SK6807200002891987426353'] });
 
-    await pressButton('Show QR code for payment');
+    await pressControl('Show QR code for payment');
     expect(screen.queryByLabelText('PAY by square code')).toBeNull();
-    await pressButton('Continue anyway');
+    await pressControl('Continue anyway');
 
     expect(await screen.findByLabelText('PAY by square code')).toBeOnTheScreen();
   });
@@ -164,7 +160,7 @@ describe('Pay', () => {
     await renderInvoiceDetail({ payableCents: 10_000, creditedCents: 3_000, remainder });
 
     await pressPay();
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect(phone.offeredBankLinks).toEqual([expect.stringContaining(expectedAmount)]);
   });

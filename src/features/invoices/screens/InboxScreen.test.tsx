@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { createInvoiceDetail, createInvoiceSummary } from '../../../testing/invoiceFactories';
-import { createInvoices, getInvoiceRow, pressButton, renderInbox, selectFilter } from '../../../testing/invoiceSteps';
+import { createInvoices, getInvoiceRow, renderInbox } from '../../../testing/invoiceSteps';
 import { phone } from '../../../testing/phone';
 import { advanceTime, openPush, receivePush, setNetworkConnected } from '../../../testing/phoneEvents';
 import { restartApp } from '../../../testing/renderApp';
@@ -36,7 +37,7 @@ describe('InboxScreen', () => {
   it('fetches the next page with the cursor of the last', async () => {
     await renderInbox(createInvoices(40));
 
-    await pressButton('Show older');
+    await pressControl('Show older');
 
     expect(getListRequests().at(-1)).toEqual({ filter: 'all', cursor: '30' });
   });
@@ -100,7 +101,7 @@ describe('InboxScreen', () => {
     await renderInbox([createInvoiceDetail({ number: 'FA-1', paymentStatus: 'paid' })]);
     await restartApp(() => (phone.isConnected = false));
 
-    await selectFilter('Paid');
+    await pressControl('Paid', 'radio');
 
     expect(getInvoiceRow('FA-1')).toBeOnTheScreen();
   });
@@ -137,7 +138,7 @@ describe('InboxScreen', () => {
   it('opens the top-up from an uncharged row', async () => {
     await renderUnchargedRow('operator');
 
-    await pressButton('Top up to view');
+    await pressControl('Top up to view');
 
     expect(screen.getByRole('heading', { name: 'Top up wallet' })).toBeOnTheScreen();
   });
@@ -145,7 +146,7 @@ describe('InboxScreen', () => {
   it('tells a processor whom to ask for a top-up', async () => {
     await renderUnchargedRow('processor');
 
-    await pressButton('Top up to view');
+    await pressControl('Top up to view');
 
     expect(screen.getByText(/^Ask an owner or operator/)).toBeOnTheScreen();
   });

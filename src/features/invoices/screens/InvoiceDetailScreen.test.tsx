@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import Share from 'react-native-share';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { createInvoiceDetail } from '../../../testing/invoiceFactories';
-import { pressButton, renderInbox, renderInvoiceDetail } from '../../../testing/invoiceSteps';
+import { renderInbox, renderInvoiceDetail } from '../../../testing/invoiceSteps';
 import { openPush, receivePush, setNetworkConnected } from '../../../testing/phoneEvents';
 
 const ATTACHMENT = {
@@ -23,7 +24,7 @@ describe('InvoiceDetailScreen', () => {
   ])('copies %s as %s', async (label, expectedText) => {
     await renderInvoiceDetail();
 
-    await pressButton(new RegExp(`^Copy ${label}`));
+    await pressControl(new RegExp(`^Copy ${label}`));
 
     expect(setStringAsync).toHaveBeenCalledWith(expectedText);
   });
@@ -73,7 +74,7 @@ describe('InvoiceDetailScreen', () => {
     fakeApi.setRoute('GET /invoices/invoice-1/attachments/0', '%PDF');
     await renderInvoiceDetail({ attachments: [ATTACHMENT] });
 
-    await pressButton('dodaci-list.pdf');
+    await pressControl('dodaci-list.pdf');
 
     expect(jest.mocked(Share.open).mock.calls[0][0].urls).toEqual([expect.stringMatching(/\/dodaci-list\.pdf$/)]);
   });
@@ -88,7 +89,7 @@ describe('InvoiceDetailScreen', () => {
   it('shares only the XML of an unparseable document', async () => {
     await renderInvoiceDetail({ documentType: 'unparseable', isPaymentTracked: false, hasPdf: false });
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(jest.mocked(Share.open).mock.calls[0][0].urls).toEqual([expect.stringMatching(/\.xml$/)]);
   });
@@ -97,7 +98,7 @@ describe('InvoiceDetailScreen', () => {
     await renderInvoiceDetail();
     await setNetworkConnected(false);
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(jest.mocked(Share.open).mock.calls[0][0].urls).toEqual([
       expect.stringMatching(/\.pdf$/),
@@ -121,7 +122,7 @@ describe('InvoiceDetailScreen', () => {
   it('saves the XML', async () => {
     await renderInvoiceDetail({ fileBaseName: 'FA-14' });
 
-    await pressButton('Download XML');
+    await pressControl('Download XML');
 
     expect(screen.getByText('Saved FA-14.xml')).toBeOnTheScreen();
   });

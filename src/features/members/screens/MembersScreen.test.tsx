@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createInvite, createMember, fillField, pressControl } from '../../../testing/companySteps';
+import { createInvite, createMember } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { advanceTime, setNetworkConnected } from '../../../testing/phoneEvents';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createMember, pressControl } from '../../../testing/companySteps';
+import { createMember } from '../../../testing/companySteps';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { fakeApi, hangRequest } from '../../../testing/fakeApi';
 import { createInvoices, renderInbox, swipeInvoice } from '../../../testing/invoiceSteps';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { pressControl } from '../../../testing/companySteps';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { createInvoices, renderInbox, swipeInvoice } from '../../../testing/invoiceSteps';

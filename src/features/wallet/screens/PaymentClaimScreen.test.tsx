@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { createClaim, createTopUp } from '../../../testing/walletFactories';
 import { pickDate, renderAwaitingTopUp, renderWallet } from '../../../testing/walletSteps';

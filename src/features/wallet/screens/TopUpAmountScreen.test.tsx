@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../../testing/companySteps';
+import { fillField, pressControl } from '../../../testing/controlSteps';
 import { createWallet } from '../../../testing/factories';
 import { failConnection, fakeApi } from '../../../testing/fakeApi';
 import { advanceTime } from '../../../testing/phoneEvents';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
-import { pressControl } from '../../../testing/companySteps';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { phone } from '../../../testing/phone';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../../testing/companySteps';
+import { pressControl } from '../../../testing/controlSteps';
 import { createCompany, createWallet } from '../../../testing/factories';
 import { createErrorReply, fakeApi } from '../../../testing/fakeApi';
 import { createInvoiceDetail } from '../../../testing/invoiceFactories';

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../testing/controlSteps';
 import {
   createInvoices,
   getInvoiceRow,
   getPaidRequests,
   renderInbox,
-  selectFilter,
   swipeInvoice,
 } from '../../../../testing/invoiceSteps';
 import { advanceTime } from '../../../../testing/phoneEvents';
@@ -29,7 +29,7 @@ describe('InvoiceRow', () => {
 
   it('marks the swiped invoices when earlier swipes have removed rows from the Unpaid filter', async () => {
     await renderInbox(createInvoices(20));
-    await selectFilter('Unpaid');
+    await pressControl('Unpaid', 'radio');
 
     for (const invoiceId of ['invoice-1', 'invoice-2', 'invoice-5']) await swipeInvoice(invoiceId);
     expect(screen.queryByText(/^FA-[125]$/)).toBeNull();
