@@ -22,6 +22,10 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transform: {
+      // The preset's options, plus the engine that Metro names. Without it, Babel compiles everything to ES5.
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-worklets/plugin/',

@@ -1,22 +1,13 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 import { API_PORT, MOCK_SERVER_PORT, MOCK_SERVER_URL, PREVIEW_URL, usesDevServers } from './e2e/support/addresses';
-
-function findChromium(): string {
-  const candidates = process.env.CHROMIUM_PATH
-    ? [process.env.CHROMIUM_PATH]
-    : ['chromium', 'chromium-browser', 'google-chrome'];
-  const executablePath = candidates.map((candidate) => which.sync(candidate, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error(`none of [${candidates.join(', ')}] is executable; install Chromium or set CHROMIUM_PATH`);
-  return executablePath;
-}
+import { getLaunchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // One more than two cores, because tests also wait for the app's polling and Undo timers.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -26,7 +17,7 @@ export default defineConfig({
     timezoneId: 'Europe/Bratislava',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'flows', testMatch: '**/*.spec.ts', use: { locale: 'en-GB' } },

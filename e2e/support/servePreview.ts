@@ -24,6 +24,8 @@ execFileSync(
     env: {
       ...process.env,
       ...OFFLINE_EXPO_ENVIRONMENT,
+      // A larger young generation shortens Babel's garbage collection.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
       EXPO_PUBLIC_API_URL: API_URL,
       EXPO_PUBLIC_MOCK_SERVER_URL: MOCK_SERVER_URL,
     },
