@@ -21,7 +21,7 @@ const client = createS3Client(options);
 await client.makeBucket(bucket);
 
 afterAll(async () => {
-  for await (const { name } of client.listObjectsV2(bucket)) await client.removeObject(bucket, name);
+  for await (const { name } of client.listObjectsV2(bucket, '', true)) await client.removeObject(bucket, name);
   await client.removeBucket(bucket);
 });
 

@@ -6,7 +6,7 @@ import { createHttpServer } from './infrastructure/http/create-http-server.js';
 import { registerMonitoringRoutes } from './infrastructure/http/monitoring-routes.js';
 import { acceptRawBodies } from './infrastructure/http/raw-body.js';
 import { limitRequestRate } from './infrastructure/http/request-rate-limit.js';
-import { isSessionActive } from './modules/users/sessions.js';
+import { createSessionCheck } from './modules/users/sessions.js';
 import { SERVER_MODULES } from './server-modules.js';
 
 function registerApiRoutes(app: App, dependencies: Dependencies): void {
@@ -21,7 +21,7 @@ function registerApiRoutes(app: App, dependencies: Dependencies): void {
     for (const module of SERVER_MODULES) module.registerPublicRoutes?.(scope, dependencies);
   });
   app.register(async (scope: App) => {
-    requireAuthentication(scope, accessTokens, (sessionId) => isSessionActive(db, sessionId));
+    requireAuthentication(scope, accessTokens, createSessionCheck(db));
     await limitRequestRate(scope, db, clock, config.REQUESTS_PER_MINUTE);
     for (const module of SERVER_MODULES) module.registerRoutes?.(scope, dependencies);
   });

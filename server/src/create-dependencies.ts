@@ -21,6 +21,7 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
   const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   const db = createDatabase(createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger));
   const cipher = createCipher(config.ENCRYPTION_KEYS);
+  const metrics = createMetrics();
   const documentProcessor = overrides.documentProcessor ?? createWorkerDocumentProcessor();
 
   return {
@@ -30,9 +31,9 @@ export function createDependencies(config: Config, overrides: Partial<Dependenci
     db,
     cipher,
     documentProcessor,
-    metrics: createMetrics(),
+    metrics,
     accessTokens: createAccessTokens(config.SESSION_SECRET, clock),
-    accessPoint: overrides.accessPoint ?? createAccessPoint(config, db, clock, logger),
+    accessPoint: overrides.accessPoint ?? createAccessPoint(config, db, clock, logger, metrics),
     fileStore: overrides.fileStore ?? createFileStore(createObjectStore(config), cipher),
     mailSender: overrides.mailSender ?? createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     pushSender: overrides.pushSender ?? createPlatformPushSender(config, clock),

@@ -49,7 +49,7 @@ async function storeInvoice(
 ): Promise<InvoiceRow> {
   return db.transaction(async (tx) => {
     await getCompanyForUpdate(tx, company.id);
-    const invoiceId = await insertInvoice(tx, {
+    const inserted = await insertInvoice(tx, {
       companyId: company.id,
       peppolMessageId: randomUUID(),
       senderPeppolId,
@@ -58,7 +58,7 @@ async function storeInvoice(
       ruleRelease: '3.0.21',
       ...content,
     });
-    const [invoice] = await tx.update(invoices).set({ feeCharged }).where(eq(invoices.id, invoiceId!)).returning();
+    const [invoice] = await tx.update(invoices).set({ feeCharged }).where(eq(invoices.id, inserted!.id)).returning();
     return invoice!;
   });
 }
@@ -87,14 +87,15 @@ export async function createInvoiceFromXml(
   return storeInvoice(
     dependencies,
     company,
-    { document, xmlPath: await dependencies.fileStore.create(bytes) },
+    { document, xmlPath: await dependencies.fileStore.create(company.id, bytes) },
     options,
   );
 }
 
-export function createOversizedInvoice({ db, clock }: Store, company: { id: string }): Promise<string | null> {
+export async function createOversizedInvoice({ db, clock }: Store, company: { id: string }): Promise<string> {
   const delivery = { companyId: company.id, peppolMessageId: randomUUID(), senderPeppolId: SUPPLIER_PEPPOL_ID };
-  return db.transaction((tx) => insertOversizedInvoice(tx, { ...delivery, receivedAt: clock.now() }));
+  const invoice = await db.transaction((tx) => insertOversizedInvoice(tx, { ...delivery, receivedAt: clock.now() }));
+  return invoice!.id;
 }
 
 export function readFieldInvoice(fileName: string): Buffer {

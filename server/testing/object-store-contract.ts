@@ -34,6 +34,24 @@ export function testObjectStoreContract(store: ObjectStore): void {
     await expect(store.get(storageKey)).rejects.toThrow(ObjectNotFoundError);
   });
 
+  it('deletes the objects of a prefix', async () => {
+    const prefix = `${randomUUID()}/` as const;
+    await store.put(`${prefix}first`, Buffer.from('content'));
+
+    await store.deleteByPrefix(prefix);
+
+    await expect(store.get(`${prefix}first`)).rejects.toThrow(ObjectNotFoundError);
+  });
+
+  it('keeps the objects of a similar prefix', async () => {
+    const name = randomUUID();
+    await store.put(`${name}0/first`, Buffer.from('content'));
+
+    await store.deleteByPrefix(`${name}/`);
+
+    expect(String(await store.get(`${name}0/first`))).toBe('content');
+  });
+
   it('accepts the deletion of an unknown key', async () => {
     await expect(store.delete(randomUUID())).resolves.toBeUndefined();
   });

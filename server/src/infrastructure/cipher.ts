@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
-const SLICE_LENGTH = 1024 * 1024;
+const SLICE_LENGTH = 64 * 1024;
 
 export interface EncryptionKey {
   id: string;

@@ -4,6 +4,7 @@ export interface Metrics {
   registry: Registry;
   requestDurationSeconds: Histogram<'method' | 'route' | 'status'>;
   ingestionDelaySeconds: Histogram;
+  skippedDocumentCount: Counter;
   pushFailureCount: Counter<'platform' | 'reason'>;
 }
 
@@ -21,6 +22,11 @@ export function createMetrics(): Metrics {
       name: 'prijato_ingestion_delay_seconds',
       help: 'Time from the creation of a document at the access point to its commit',
       buckets: [0.1, 0.25, 1, 5, 30, 120, 600, 3600],
+      registers: [registry],
+    }),
+    skippedDocumentCount: new Counter({
+      name: 'prijato_skipped_documents_total',
+      help: 'Times that the access point listed a document with invalid metadata or another receiver',
       registers: [registry],
     }),
     pushFailureCount: new Counter({

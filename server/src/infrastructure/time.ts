@@ -1,6 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
-
 export const LOCAL_TIME_ZONE = 'Europe/Bratislava';
+
+// The Swedish locale writes dates as YYYY-MM-DD. A reused formatter is many times faster than date-fns-tz.
+const localDateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: LOCAL_TIME_ZONE });
 
 export interface Clock {
   now(): Date;
@@ -10,5 +11,5 @@ export const systemClock: Clock = { now: () => new Date() };
 
 /** Returns the calendar date of `instant` in Bratislava, as YYYY-MM-DD. */
 export function getLocalDate(instant: Date): string {
-  return formatInTimeZone(instant, LOCAL_TIME_ZONE, 'yyyy-MM-dd');
+  return localDateFormat.format(instant);
 }

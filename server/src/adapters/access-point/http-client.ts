@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit';
-import { Agent, errors, type Dispatcher } from 'undici';
+import { Agent, errors } from 'undici';
 import type { z } from 'zod';
 import type { Clock } from '../../infrastructure/time.js';
 import { AccessPointError, ResponseTooLargeError, ThrottledError } from './access-point.js';
+import { MAX_RESPONSE_BYTES, readBody } from './read-body.js';
 import type { RequestLimiter } from './request-limiter.js';
 
-const MAX_RESPONSE_BYTES = 110 * 1024 * 1024;
 const DOWNLOAD_TIMEOUT_FACTOR = 8;
 const DEFAULT_RETRY_AFTER_MS = 10_000;
 const MIN_RETRY_AFTER_MS = 1_000;
@@ -39,24 +39,6 @@ export function parseResponse<Value>(schema: z.ZodType<Value>, body: Uint8Array)
 function getRetryAfterMs(retryAfter: string, now: Date): number {
   const delayMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : Date.parse(retryAfter) - now.getTime();
   return Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : clamp(delayMs, MIN_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS);
-}
-
-/** With a Content-Length, copies each chunk as it arrives, since joining 50 MB at the end would block the event loop. */
-async function readBody({ headers, body }: Dispatcher.ResponseData): Promise<Uint8Array> {
-  const declaredBytes = Number(headers['content-length']);
-  if (declaredBytes > MAX_RESPONSE_BYTES) {
-    await body.dump({ limit: 1 });
-    throw new errors.ResponseExceededMaxSizeError();
-  }
-  if (Number.isNaN(declaredBytes)) return body.bytes();
-
-  const bytes = new Uint8Array(declaredBytes);
-  let offset = 0;
-  for await (const chunk of body as AsyncIterable<Buffer>) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 export function createHttpClient(limiter: RequestLimiter, clock: Clock, timeoutMs: number): SendRequest {

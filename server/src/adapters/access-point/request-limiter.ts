@@ -6,6 +6,8 @@ import type { Clock } from '../../infrastructure/time.js';
 import { ThrottledError } from './access-point.js';
 
 const PAUSE_KEY = 'access-point-pause';
+/** The pause of another process is noticed this late at most, which saves a query on most requests of a busy one. */
+const PAUSE_CHECK_INTERVAL_MS = 100;
 const WINDOW_MS = 10_000;
 // Any 60 s overlap at most 7 windows, so the limit holds wherever the provider's own minute starts.
 const MAX_WINDOWS_PER_MINUTE = 7;
@@ -32,6 +34,17 @@ const getPauseStatement = cacheStatement((db) =>
 
 /** A `requestsPerMinute` of 0 means no limit. */
 export function createRequestLimiter(db: Queryable, clock: Clock, requestsPerMinute: number): RequestLimiter {
+  let lastCheckMs = -Infinity;
+
+  async function throwIfPaused(): Promise<void> {
+    const nowMs = clock.now().getTime();
+    if (Math.abs(nowMs - lastCheckMs) < PAUSE_CHECK_INTERVAL_MS) return;
+    const [pause] = await getPauseStatement(db).execute();
+    const remainingMs = pause ? pause.resetsAt.getTime() - nowMs : 0;
+    if (remainingMs > 0) throw new ThrottledError(remainingMs);
+    lastCheckMs = nowMs;
+  }
+
   async function countRequest(key: string, share: number): Promise<void> {
     if (requestsPerMinute === 0) return;
     const { hitCount, remainingMs } = await countHit(db, clock, key, WINDOW_MS);
@@ -40,9 +53,7 @@ export function createRequestLimiter(db: Queryable, clock: Clock, requestsPerMin
 
   return {
     async acquire() {
-      const [pause] = await getPauseStatement(db).execute();
-      const remainingMs = pause ? pause.resetsAt.getTime() - clock.now().getTime() : 0;
-      if (remainingMs > 0) throw new ThrottledError(remainingMs);
+      await throwIfPaused();
       await countRequest('access-point-requests', 1);
     },
     acquireParticipantListShare: () => countRequest('access-point-participant-list', PERIODIC_REQUEST_SHARE),
@@ -54,6 +65,7 @@ export function createRequestLimiter(db: Queryable, clock: Clock, requestsPerMin
           target: rateLimitCounters.key,
           set: { resetsAt: sql`greatest(${rateLimitCounters.resetsAt}, excluded.resets_at)` },
         });
+      lastCheckMs = -Infinity;
     },
   };
 }

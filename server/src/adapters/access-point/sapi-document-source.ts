@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import type { Metrics } from '../../infrastructure/metrics.js';
 import type { DocumentSource } from './access-point.js';
 import { parseResponse } from './http-client.js';
 import { identifierSchema, participantIdSchema } from './participant-id.js';
@@ -20,7 +21,12 @@ function getDocumentPath(documentId: string): string {
   return `/document/receive/${encodeURIComponent(documentId)}`;
 }
 
-export function createSapiDocumentSource(baseUrl: string, send: SendAsParticipant, logger: Logger): DocumentSource {
+export function createSapiDocumentSource(
+  baseUrl: string,
+  send: SendAsParticipant,
+  logger: Logger,
+  metrics: Metrics,
+): DocumentSource {
   return {
     async *listDocuments(peppolId) {
       let pageToken: string | undefined;
@@ -37,6 +43,7 @@ export function createSapiDocumentSource(baseUrl: string, send: SendAsParticipan
               createdAt: data.creationDateTime,
             };
           } else {
+            metrics.skippedDocumentCount.inc();
             logger.error({ peppolId }, 'access point listed a document with invalid metadata or another receiver');
           }
         }

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,31 +13,42 @@ const objectStore = createDirectoryStore(directory);
 const oldKey = { id: 'old', bytes: randomBytes(32) };
 const newKey = { id: 'new', bytes: randomBytes(32) };
 const fileStore = createFileStore(objectStore, createCipher([oldKey]));
+const companyId = randomUUID();
 const content = Buffer.from('<Invoice>Pražiareň</Invoice>');
 
 afterAll(() => rm(directory, { recursive: true }));
 
 describe('directory store', () => testObjectStoreContract(objectStore));
 
+it('refuses to delete the files of an empty companyId', async () => {
+  await expect(fileStore.deleteCompanyFiles('')).rejects.toThrow('companyId must be a UUID');
+});
+
 describe('encryption', () => {
   it('reads back the stored content', async () => {
-    expect(await fileStore.read(await fileStore.create(content))).toEqual(content);
+    expect(await fileStore.read(await fileStore.create(companyId, content))).toEqual(content);
+  });
+
+  it('reads back a file that is encrypted in many slices', async () => {
+    const largeContent = randomBytes(1_000_001);
+
+    expect((await fileStore.read(await fileStore.create(companyId, largeContent))).equals(largeContent)).toBe(true);
   });
 
   it('stores no plaintext', async () => {
-    const storedBytes = await objectStore.get(await fileStore.create(content));
+    const storedBytes = await objectStore.get(await fileStore.create(companyId, content));
 
     expect(storedBytes.includes('Invoice')).toBe(false);
   });
 
   it('refuses a file that was copied to another storage key', async () => {
-    await objectStore.put('other-key', await objectStore.get(await fileStore.create(content)));
+    await objectStore.put('other-key', await objectStore.get(await fileStore.create(companyId, content)));
 
     await expect(fileStore.read('other-key')).rejects.toThrow();
   });
 
   it('refuses a modified file', async () => {
-    const storageKey = await fileStore.create(content);
+    const storageKey = await fileStore.create(companyId, content);
     const storedBytes = await objectStore.get(storageKey);
     storedBytes[20] ^= 1;
     await objectStore.put(storageKey, storedBytes);
@@ -46,13 +57,13 @@ describe('encryption', () => {
   });
 
   it('reads a file of an earlier key', async () => {
-    const storageKey = await fileStore.create(content);
+    const storageKey = await fileStore.create(companyId, content);
 
     expect(await createFileStore(objectStore, createCipher([newKey, oldKey])).read(storageKey)).toEqual(content);
   });
 
   it('names the key that is missing', async () => {
-    const storageKey = await fileStore.create(content);
+    const storageKey = await fileStore.create(companyId, content);
 
     await expect(createFileStore(objectStore, createCipher([newKey])).read(storageKey)).rejects.toThrow(
       'no key with the ID "old"',

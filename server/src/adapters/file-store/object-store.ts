@@ -6,6 +6,8 @@ export interface ObjectStore {
   get(storageKey: string): Promise<Buffer>;
   /** Succeeds for an unknown `storageKey` too. */
   delete(storageKey: string): Promise<void>;
+  /** Deletes every object whose key starts with `prefix`. */
+  deleteByPrefix(prefix: `${string}/`): Promise<void>;
 }
 
 export class ObjectNotFoundError extends Error {

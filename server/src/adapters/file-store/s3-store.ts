@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { Client, S3Error } from 'minio';
+import { Client, S3Error, type BucketItem } from 'minio';
 import pTimeout from 'p-timeout';
 import { ObjectNotFoundError, type ObjectStore } from './object-store.js';
 
@@ -32,6 +32,7 @@ function limitDuration<Result>(request: Promise<Result>): Promise<Result> {
 export function createS3Store(options: S3Options): ObjectStore {
   const client = createS3Client(options);
   const { bucket } = options;
+  const deleteObject = (storageKey: string): Promise<void> => limitDuration(client.removeObject(bucket, storageKey));
   return {
     async put(storageKey, bytes) {
       await limitDuration(client.putObject(bucket, storageKey, bytes));
@@ -43,6 +44,10 @@ export function createS3Store(options: S3Options): ObjectStore {
         throw error instanceof S3Error && error.code === 'NoSuchKey' ? new ObjectNotFoundError(storageKey) : error;
       }
     },
-    delete: (storageKey) => limitDuration(client.removeObject(bucket, storageKey)),
+    delete: deleteObject,
+    async deleteByPrefix(prefix) {
+      const objects = await limitDuration<BucketItem[]>(client.listObjectsV2(bucket, prefix, true).toArray());
+      for (const { name } of objects) if (name) await deleteObject(name);
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import { omitBy } from 'es-toolkit/object';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -55,6 +56,14 @@ function acceptEmptyJsonBodies(app: App): void {
   );
 }
 
+/** Many HTTP clients send an unset parameter as `name=`. */
+function ignoreEmptyQueryValues(app: App): void {
+  app.addHook('preValidation', (request, _reply, done) => {
+    request.query = omitBy(request.query as Record<string, unknown>, (value) => value === '');
+    done();
+  });
+}
+
 /** Returns a server without routes. */
 export async function createHttpServer(config: Config, logger: FastifyBaseLogger, metrics: Metrics): Promise<App> {
   const app = Fastify({
@@ -80,6 +89,7 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
     done();
   });
   acceptEmptyJsonBodies(app);
+  ignoreEmptyQueryValues(app);
   app.addHook('preValidation', rejectUnstorableText);
   recordRequests(app, metrics);
   await app.register(helmet);

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createCompany, createUser } from '../../../testing/factories.js';
 import { startTestServer } from '../../../testing/test-server.js';
+import { createSessionCheck } from '../../modules/users/sessions.js';
 import { sessions } from '../../modules/users/tables.js';
+import { countHits } from './rate-limit-counters.js';
 
 const server = await startTestServer({ environment: { REQUESTS_PER_MINUTE: '3', TRUSTED_PROXIES: '127.0.0.2' } });
 const { app, dependencies } = server;
@@ -70,6 +73,18 @@ describe('access tokens', () => {
     );
   });
 
+  it('tells concurrent requests of a revoked and an active session apart', async () => {
+    const [revokedUser, user] = [await createUser(server), await createUser(server)];
+    await server.db.delete(sessions).where(eq(sessions.id, revokedUser.sessionId));
+    const isSessionActive = createSessionCheck(server.db);
+
+    const results = await Promise.all(
+      [revokedUser, user, revokedUser].map(({ sessionId }) => isSessionActive(sessionId)),
+    );
+
+    expect(results).toEqual([false, true, false]);
+  });
+
   it('refuses the token of a revoked session', async () => {
     const user = await createUser(server);
 
@@ -89,6 +104,22 @@ describe('rate limit', () => {
     const statusCodes = await getStatusCodes(5, (index) => server.request(index < 4 ? user : otherUser, 'GET', '/me'));
 
     expect(statusCodes).toEqual([200, 200, 200, 429, 200]);
+  });
+
+  it('numbers the hits of each key in a batch in order', async () => {
+    await countHits(server.db, server.clock, ['b'], 60_000);
+
+    const hits = await countHits(server.db, server.clock, ['b', 'a', 'b', 'b', 'a'], 60_000);
+
+    expect(hits.map(({ hitCount }) => hitCount)).toEqual([2, 1, 3, 4, 2]);
+  });
+
+  it('allows exactly the limit of concurrent requests', async () => {
+    const user = await createUser(server);
+
+    const responses = await Promise.all(Array.from({ length: 20 }, () => server.request(user, 'GET', '/me')));
+
+    expect(responses.filter(({ statusCode }) => statusCode === 200)).toHaveLength(3);
   });
 
   it('allows requests again after retryAfterSeconds', async () => {
@@ -118,6 +149,18 @@ it('accepts the JSON content type without a body', async () => {
   });
 
   expect(response.statusCode).toBe(204);
+});
+
+it('treats empty query values as absent', async () => {
+  const company = await createCompany(server);
+
+  const response = await server.request(
+    company.owner,
+    'GET',
+    `/companies/${company.id}/invoices?cursor=&filter=&limit=`,
+  );
+
+  expect(response.json()).toEqual({ items: [], nextCursor: null });
 });
 
 it('forbids caching and content sniffing', async () => {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { eq, lt, sql } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit/array';
 import { cacheStatement, getSingleRow, type Queryable } from '../database/database.js';
 import { rateLimitCounters } from '../tables.js';
 import type { Clock } from '../time.js';
@@ -16,39 +17,55 @@ function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
 }
 
+interface HitCount {
+  hitCount: number;
+  remainingMs: number;
+}
+
 const getCountStatement = cacheStatement((db) => {
-  const { hitCount, resetsAt } = rateLimitCounters;
+  const { key, hitCount, resetsAt } = rateLimitCounters;
   const hasWindowEnded = sql`${resetsAt} <= ${sql.placeholder('now')}`;
+  // The order prevents a deadlock between two statements that share keys.
+  const newCounters = sql`select key, count(*), ${sql.placeholder('resetsAt')}
+    from unnest(${sql.placeholder('keys')}::text[]) as key group by key order by key`;
   return db
     .insert(rateLimitCounters)
-    .values({ key: sql.placeholder('key'), hitCount: 1, resetsAt: sql.placeholder('resetsAt') })
+    .select(newCounters)
     .onConflictDoUpdate({
-      target: rateLimitCounters.key,
+      target: key,
       set: {
-        hitCount: sql`case when ${hasWindowEnded} then 1 else ${hitCount} + 1 end`,
+        hitCount: sql`excluded.hit_count + case when ${hasWindowEnded} then 0 else ${hitCount} end`,
         resetsAt: sql`case when ${hasWindowEnded} then excluded.resets_at else ${resetsAt} end`,
       },
     })
-    .returning({ hitCount, resetsAt })
-    .prepare('count_rate_limit_hit');
+    .returning()
+    .prepare('count_rate_limit_hits');
 });
 
-/** Counts one hit in a fixed window that all processes share. */
-export async function countHit(
+/** Counts one hit for each of `keys`, which may repeat, in fixed windows that all processes share. */
+export async function countHits(
   db: Queryable,
   clock: Clock,
-  key: string,
+  keys: readonly string[],
   windowMs: number,
-): Promise<{ hitCount: number; remainingMs: number }> {
+): Promise<HitCount[]> {
   const now = clock.now();
-  const { hitCount, resetsAt } = getSingleRow(
-    await getCountStatement(db).execute({
-      key: hashKey(key),
-      now,
-      resetsAt: new Date(now.getTime() + windowMs),
-    }),
-  );
-  return { hitCount, remainingMs: resetsAt.getTime() - now.getTime() };
+  const hashes = keys.map(hashKey);
+  const counters = await getCountStatement(db).execute({
+    keys: hashes,
+    now,
+    resetsAt: new Date(now.getTime() + windowMs),
+  });
+  const countersByHash = keyBy(counters, ({ key }) => key);
+  return hashes.map((hash, index) => {
+    const { hitCount, resetsAt } = countersByHash[hash]!;
+    const laterHitCount = hashes.slice(index + 1).filter((otherHash) => otherHash === hash).length;
+    return { hitCount: hitCount - laterHitCount, remainingMs: resetsAt.getTime() - now.getTime() };
+  });
+}
+
+export async function countHit(db: Queryable, clock: Clock, key: string, windowMs: number): Promise<HitCount> {
+  return getSingleRow(await countHits(db, clock, [key], windowMs));
 }
 
 export function createRateLimitError(limitName: string, remainingMs: number): ApiError {

@@ -1,8 +1,9 @@
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
+import { batchCalls } from '../database/batch-calls.js';
 import type { Database } from '../database/database.js';
 import type { Clock } from '../time.js';
 import type { App } from './app.js';
-import { countHit, createRateLimitError } from './rate-limit-counters.js';
+import { countHits, createRateLimitError } from './rate-limit-counters.js';
 
 const WINDOW_MS = 60_000;
 
@@ -13,9 +14,11 @@ export async function limitRequestRate(
   clock: Clock,
   requestsPerMinute: number,
 ): Promise<void> {
+  const countRequest = batchCalls((keys: readonly string[]) => countHits(db, clock, keys, WINDOW_MS));
+
   class PostgresStore implements FastifyRateLimitStore {
     incr(key: string, callback: (error: Error | null, result?: { current: number; ttl: number }) => void): void {
-      countHit(db, clock, `requests:${key}`, WINDOW_MS).then(
+      countRequest(`requests:${key}`).then(
         ({ hitCount, remainingMs }) => callback(null, { current: hitCount, ttl: remainingMs }),
         callback,
       );

@@ -1,9 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { cacheStatement, type Queryable } from '../database/database.js';
 
 /** A lower number runs first. */
-const JOB_PRIORITIES = { push: 0, fetch: 1, acknowledgement: 2, default: 3 };
+export const JOB_PRIORITIES = { push: 0, fetch: 1, acknowledgement: 2, default: 3 };
 
 export interface JobDefinition<Payload> {
   name: string;
@@ -26,16 +24,6 @@ export interface JobHandler {
   /** A cron expression in UTC. */
   schedule?: string;
   run(payload: unknown, context: JobContext): Promise<unknown>;
-}
-
-interface EnqueueOptions {
-  /** Replaces a waiting job with the same key. It does not exclude concurrent runs. */
-  jobKey?: string;
-  jobKeyMode?: 'replace' | 'preserve_run_at';
-  /** Jobs with the same queue name run one at a time. */
-  queueName?: string;
-  delayMs?: number;
-  priority?: keyof typeof JOB_PRIORITIES;
 }
 
 export function defineJob<Payload>(
@@ -72,34 +60,4 @@ export function scheduleJob(
     timeoutMs: 10 * 60_000,
     run: (_payload, context) => run(context),
   };
-}
-
-const getEnqueueStatement = cacheStatement((db) => {
-  const { placeholder } = sql;
-  const addedJob = sql`graphile_worker.add_job(
-    ${placeholder('name')}, ${placeholder('payload')}::json, queue_name => ${placeholder('queueName')},
-    job_key => ${placeholder('jobKey')}, job_key_mode => ${placeholder('jobKeyMode')},
-    priority => ${placeholder('priority')}, run_at => now() + make_interval(secs => ${placeholder('delaySeconds')}))`;
-  return db
-    .select({ id: sql`id` })
-    .from(addedJob)
-    .prepare('enqueue_job');
-});
-
-/** With a transaction as `db`, the job exists only if that transaction commits. */
-export async function enqueueJob<Payload>(
-  db: Queryable,
-  job: JobDefinition<Payload>,
-  payload: Payload,
-  { jobKey, jobKeyMode = 'replace', queueName, delayMs = 0, priority = job.priority }: EnqueueOptions = {},
-): Promise<void> {
-  await getEnqueueStatement(db).execute({
-    name: job.name,
-    payload: JSON.stringify(payload),
-    queueName: queueName ?? null,
-    jobKey: jobKey ?? null,
-    jobKeyMode,
-    priority: JOB_PRIORITIES[priority],
-    delaySeconds: delayMs / 1000,
-  });
 }

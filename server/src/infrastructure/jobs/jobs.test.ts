@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { startTestServer } from '../../../testing/test-server.js';
 import { recordHeartbeat, unlockAbandonedJobs, unlockUnstartedJobs } from './heartbeat.js';
 import { startJobRunner } from './job-runner.js';
-import { defineJob, enqueueJob, handleJob } from './job.js';
+import { enqueueJob } from './enqueue.js';
+import { defineJob, handleJob } from './job.js';
 
 const { db, dependencies } = await startTestServer();
 const exampleJob = defineJob('example', z.object({ value: z.int() }), { timeoutMs: 200 });

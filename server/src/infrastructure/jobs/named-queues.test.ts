@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { startTestServer } from '../../../testing/test-server.js';
-import { defineJob, enqueueJob } from './job.js';
+import { enqueueJob } from './enqueue.js';
+import { defineJob } from './job.js';
 import { deleteEmptyQueues } from './named-queues.js';
 
 const { db } = await startTestServer();

@@ -1,6 +1,6 @@
 import { and, desc, eq, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../infrastructure/database/database.js';
-import { enqueueJob } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
 import { users } from '../users/tables.js';
 import { renewWebhookJob } from './jobs.js';
 import { getRegistrationColumns, getRegistrationStep, isListedParticipant, isRegistered } from './registration-step.js';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Queryable } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob } from '../../infrastructure/jobs/job.js';
 
 /** Its jobs write the client's complete participant list, so two at once could drop each other's participant. */
 const ACTIVATION_QUEUE_NAME = 'activation';

@@ -10,6 +10,7 @@ import {
 import { addMember, createCompany } from '../../../testing/factories.js';
 import { createInvoice } from '../../../testing/invoice-factories.js';
 import { startTestServer } from '../../../testing/test-server.js';
+import { ObjectNotFoundError } from '../../adapters/file-store/object-store.js';
 import { createTopUp, fundWallet } from '../../../testing/wallet-factories.js';
 import { companies } from '../companies/tables.js';
 import { claims, walletTransactions } from '../wallet/tables.js';
@@ -139,6 +140,15 @@ describe('the purge', () => {
     await purgeAfter(30 * DAY_MS);
 
     await expect(server.dependencies.fileStore.read(xmlPath)).rejects.toThrow();
+  });
+
+  it('deletes a file that a crash left without an invoice', async () => {
+    const { fileStore } = server.dependencies;
+    const storageKey = await fileStore.create((await closeCompanyWithInvoice()).id, Buffer.from('<Invoice/>'));
+
+    await purgeAfter(30 * DAY_MS);
+
+    await expect(fileStore.read(storageKey)).rejects.toThrow(ObjectNotFoundError);
   });
 
   it('removes the company from the lists of its members', async () => {

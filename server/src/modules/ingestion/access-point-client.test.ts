@@ -21,8 +21,8 @@ beforeEach(() => {
 
 /** Each client represents one server process. */
 function createClient(settings = {}) {
-  const { config, db, logger } = server.dependencies;
-  return createAccessPoint({ ...config, ...settings }, db, clock, logger);
+  const { config, db, logger, metrics } = server.dependencies;
+  return createAccessPoint({ ...config, ...settings }, db, clock, logger, metrics);
 }
 
 async function listIds(client) {
@@ -92,6 +92,16 @@ describe('the list', () => {
 
     expect(await listIds(createClient())).toEqual(['valid']);
   });
+
+  it('counts a skipped entry in the metrics', async () => {
+    const { skippedDocumentCount } = server.dependencies.metrics;
+    skippedDocumentCount.reset();
+    await sendDocument(server, company, { documentId: 'a'.repeat(256) });
+
+    await listIds(createClient());
+
+    expect((await skippedDocumentCount.get()).values).toMatchObject([{ value: 1 }]);
+  });
 });
 
 describe('Retry-After', () => {
@@ -112,6 +122,17 @@ describe('Retry-After', () => {
     clock.advance(29_000);
 
     await expect(listIds(createClient())).rejects.toMatchObject({ retryAfterMs: 1_000 });
+  });
+
+  it('stops a busy process within 100 ms', async () => {
+    const busyClient = createClient();
+    await listIds(busyClient);
+    mock.addFault({ type: 'rate_limit', retryAfter: '30', count: 1 });
+    await listIds(createClient()).catch(() => {});
+
+    clock.advance(100);
+
+    await expect(listIds(busyClient)).rejects.toMatchObject({ retryAfterMs: 29_900 });
   });
 });
 

@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { ThrottledError } from '../../adapters/access-point/access-point.js';
 import type { Dependencies } from '../../dependencies.js';
-import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
+import { cacheStatement } from '../../infrastructure/database/database.js';
+import { createJobSpec, enqueueJobs, type JobSpec } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob } from '../../infrastructure/jobs/job.js';
 import { describeError } from '../../infrastructure/logger.js';
 import { enqueueFetch, receiverSchema, type Receiver } from '../companies/jobs.js';
 import { deleteDeliveries, getNextAttemptTime } from './open-deliveries.js';
@@ -16,9 +17,9 @@ export const acknowledgeDocumentsJob = defineJob('acknowledge_documents', receiv
 });
 
 /** It shares the fetch's queue, so the access point's list never changes while a fetch works through it. */
-export function enqueueAcknowledgement(db: Queryable, { companyId, peppolId }: Receiver, delayMs = 0): Promise<void> {
+export function createAcknowledgementSpec({ companyId, peppolId }: Receiver, delayMs = 0): JobSpec {
   const options = { queueName: peppolId, jobKey: `acknowledge:${companyId}`, delayMs };
-  return enqueueJob(db, acknowledgeDocumentsJob, { companyId, peppolId }, options);
+  return createJobSpec(acknowledgeDocumentsJob, { companyId, peppolId }, options);
 }
 
 /**
@@ -53,7 +54,7 @@ async function handleFailure(
   );
   if (err instanceof ThrottledError) {
     await db.update(openDeliveries).set({ status: 'stored' }).where(isDelivery);
-    return enqueueAcknowledgement(db, receiver, err.retryAfterMs);
+    return enqueueJobs(db, [createAcknowledgementSpec(receiver, err.retryAfterMs)]);
   }
   logger.warn({ err, companyId: receiver.companyId }, 'acknowledgement failed');
   const now = clock.now();
@@ -68,7 +69,7 @@ async function handleFailure(
 export async function acknowledgeDocuments(dependencies: Dependencies, receiver: Receiver): Promise<void> {
   const { db, accessPoint } = dependencies;
   const deliveries = await getTakeBatchStatement(db).execute(receiver);
-  if (deliveries.length === BATCH_SIZE) await enqueueAcknowledgement(db, receiver);
+  if (deliveries.length === BATCH_SIZE) await enqueueJobs(db, [createAcknowledgementSpec(receiver)]);
 
   const acknowledgedIds: string[] = [];
   const failures = new Map<OpenDeliveryRow, unknown>();

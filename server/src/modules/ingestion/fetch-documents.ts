@@ -1,10 +1,7 @@
 import { min } from 'date-fns';
-import { and, eq, sql } from 'drizzle-orm';
 import { ThrottledError } from '../../adapters/access-point/access-point.js';
 import type { Dependencies } from '../../dependencies.js';
-import { cacheStatement } from '../../infrastructure/database/database.js';
 import { enqueueFetch, type Receiver } from '../companies/jobs.js';
-import { companies } from '../companies/tables.js';
 import { ingestDocument } from './ingest-document.js';
 import { recordFailure, type IncomingDocument } from './open-deliveries.js';
 import { ProcessingFailedError } from './read-document.js';
@@ -12,14 +9,6 @@ import { selectDocuments } from './select-documents.js';
 
 const MAX_BATCH_DURATION_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 1_000;
-
-const getActiveCompanyStatement = cacheStatement((db) =>
-  db
-    .select({ id: companies.id })
-    .from(companies)
-    .where(and(eq(companies.id, sql.placeholder('companyId')), eq(companies.status, 'active')))
-    .prepare('select_active_company'),
-);
 
 /** Returns the time of the next attempt if the document failed, and otherwise null. */
 async function attemptDocument(dependencies: Dependencies, document: IncomingDocument): Promise<Date | null> {
@@ -58,13 +47,10 @@ async function fetchBatch(dependencies: Dependencies, receiver: Receiver): Promi
 
 /** Handles one batch and enqueues the next, so that a burst for one company delays no other. */
 export async function fetchDocuments(dependencies: Dependencies, receiver: Receiver): Promise<void> {
-  const { db } = dependencies;
-  const [activeCompany] = await getActiveCompanyStatement(db).execute(receiver);
-  if (!activeCompany) return;
   try {
     await fetchBatch(dependencies, receiver);
   } catch (error) {
     if (!(error instanceof ThrottledError)) throw error;
-    await enqueueFetch(db, receiver, 'retry', error.retryAfterMs);
+    await enqueueFetch(dependencies.db, receiver, 'retry', error.retryAfterMs);
   }
 }

@@ -1,14 +1,16 @@
 import type { Dependencies } from '../../dependencies.js';
 import type { Transaction } from '../../infrastructure/database/database.js';
+import { enqueueJobs } from '../../infrastructure/jobs/enqueue.js';
 import { createOversizedDocumentEmail } from '../../locales/emails/companies.js';
 import { getReleaseForDate } from '../../peppol/validation/releases.js';
 import { getCompanyForUpdate } from '../companies/company-rows.js';
-import { getInvoicePushPayload } from '../invoices/push-payload.js';
+import type { CompanyRow } from '../companies/tables.js';
+import { createInvoicePushPayload } from '../invoices/push-payload.js';
 import { insertInvoice, insertOversizedInvoice } from '../invoices/store-invoice.js';
 import { enqueueEmail } from '../notifications/email.js';
-import { enqueuePush } from '../notifications/push.js';
-import { chargePendingFees } from '../wallet/fees.js';
-import { enqueueAcknowledgement } from './acknowledgement.js';
+import { createPushSpec, enqueuePush } from '../notifications/push.js';
+import { chargeLockedCompany } from '../wallet/fees.js';
+import { createAcknowledgementSpec } from './acknowledgement.js';
 import { saveDeliveryState, type IncomingDocument } from './open-deliveries.js';
 import { isOversizedError, readDocument } from './read-document.js';
 
@@ -16,15 +18,12 @@ import { isOversizedError, readDocument } from './read-document.js';
 function storeIfActive<Result>(
   { db }: Dependencies,
   companyId: string,
-  store: (tx: Transaction) => Promise<Result>,
+  store: (tx: Transaction, company: CompanyRow) => Promise<Result>,
 ): Promise<Result | null> {
-  return db.transaction(async (tx) =>
-    (await getCompanyForUpdate(tx, companyId)).status === 'active' ? store(tx) : null,
-  );
-}
-
-async function enqueueInvoicePush(tx: Transaction, invoiceId: string): Promise<void> {
-  await enqueuePush(tx, { payload: await getInvoicePushPayload(tx, invoiceId) });
+  return db.transaction(async (tx) => {
+    const company = await getCompanyForUpdate(tx, companyId);
+    return company.status === 'active' ? store(tx, company) : null;
+  });
 }
 
 /** The document stays unacknowledged, so that an administrator can get it from the provider. */
@@ -33,9 +32,9 @@ async function listOversizedDocument(dependencies: Dependencies, incoming: Incom
   await storeIfActive(dependencies, companyId, async (tx) => {
     const receivedAt = dependencies.clock.now();
     await saveDeliveryState(tx, receivedAt, incoming, { status: 'oversized', nextAttemptAt: null });
-    const invoiceId = await insertOversizedInvoice(tx, { companyId, peppolMessageId, senderPeppolId, receivedAt });
-    if (!invoiceId) return;
-    await enqueueInvoicePush(tx, invoiceId);
+    const invoice = await insertOversizedInvoice(tx, { companyId, peppolMessageId, senderPeppolId, receivedAt });
+    if (!invoice) return;
+    await enqueuePush(tx, { payload: createInvoicePushPayload(invoice) });
     await enqueueEmail(tx, { recipient: 'support', content: createOversizedDocumentEmail(peppolId, senderPeppolId) });
   });
 }
@@ -45,23 +44,24 @@ async function storeDocument(dependencies: Dependencies, incoming: IncomingDocum
   const { companyId, documentId: peppolMessageId, senderPeppolId, createdAt } = incoming;
   const ruleRelease = getReleaseForDate(clock.now());
   const { xml, payloadSha256, ...document } = await readDocument(dependencies, incoming, ruleRelease);
-  const xmlPath = await fileStore.create(xml);
+  const xmlPath = await fileStore.create(companyId, xml);
 
   // If this rejects, the file stays: the commit may have succeeded although its confirmation was lost.
-  const invoiceId = await storeIfActive(dependencies, companyId, async (tx) => {
+  const isInserted = await storeIfActive(dependencies, companyId, async (tx, company) => {
     const receivedAt = clock.now();
     const delivery = { companyId, peppolMessageId, senderPeppolId, payloadSha256 };
-    const insertedId = await insertInvoice(tx, { ...delivery, receivedAt, xmlPath, ruleRelease, document });
-    if (insertedId) {
-      await chargePendingFees(tx, clock, companyId);
-      await enqueueInvoicePush(tx, insertedId);
+    const invoice = await insertInvoice(tx, { receivedAt, xmlPath, ruleRelease, document, ...delivery });
+    const jobSpecs = [createAcknowledgementSpec(incoming)];
+    if (invoice) {
+      const feeCharged = (await chargeLockedCompany(tx, clock, company)).includes(invoice.id);
+      jobSpecs.push(createPushSpec({ payload: createInvoicePushPayload({ ...invoice, feeCharged }) }));
     }
     await saveDeliveryState(tx, receivedAt, incoming, { status: 'stored', processingFailureCount: 0 });
-    await enqueueAcknowledgement(tx, incoming);
-    return insertedId;
+    await enqueueJobs(tx, jobSpecs);
+    return invoice !== null;
   });
 
-  if (!invoiceId) await fileStore.delete(xmlPath);
+  if (!isInserted) await fileStore.delete(xmlPath);
   else if (createdAt)
     metrics.ingestionDelaySeconds.observe(Math.max(0, clock.now().getTime() - createdAt.getTime()) / 1000);
 }

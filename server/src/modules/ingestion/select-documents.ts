@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { cacheStatement } from '../../infrastructure/database/database.js';
 import type { Receiver } from '../companies/jobs.js';
+import { companies } from '../companies/tables.js';
 import { deleteDeliveries, type IncomingDocument } from './open-deliveries.js';
 import { openDeliveries } from './tables.js';
 
@@ -15,24 +16,27 @@ interface DocumentSelection {
   retryTimes: Date[];
 }
 
+/** Yields no row for an inactive company, and one with a null delivery for an active company without any. */
 const getDeliveriesStatement = cacheStatement((db) =>
   db
-    .select()
-    .from(openDeliveries)
-    .where(eq(openDeliveries.companyId, sql.placeholder('companyId')))
+    .select({ delivery: openDeliveries })
+    .from(companies)
+    .leftJoin(openDeliveries, eq(openDeliveries.companyId, companies.id))
+    .where(and(eq(companies.id, sql.placeholder('companyId')), eq(companies.status, 'active')))
     .prepare('select_open_deliveries'),
 );
 
-/** Selects the oldest documents to fetch now, and deletes the open deliveries that are no longer listed. */
+/** Selects an active company's oldest documents to fetch now, and deletes its open deliveries that are not listed. */
 export async function selectDocuments(
   { db, clock, accessPoint }: Dependencies,
   receiver: Receiver,
 ): Promise<DocumentSelection> {
-  const rows = await getDeliveriesStatement(db).execute(receiver);
-  const deliveriesById = new Map(rows.map((row) => [row.documentId, row]));
-  const listedIds = new Set<string>();
   const selection: DocumentSelection = { dueDocuments: [], hasBacklog: false, retryTimes: [] };
+  const rows = await getDeliveriesStatement(db).execute(receiver);
+  if (rows.length === 0) return selection;
 
+  const deliveriesById = new Map(rows.flatMap(({ delivery }) => (delivery ? [[delivery.documentId, delivery]] : [])));
+  const listedIds = new Set<string>();
   for await (const metadata of accessPoint.documents.listDocuments(receiver.peppolId)) {
     const openDelivery = deliveriesById.get(metadata.documentId);
     const isRepeatedId = listedIds.has(metadata.documentId);
@@ -46,7 +50,7 @@ export async function selectDocuments(
       selection.hasBacklog = true;
     } else if (openDelivery?.status !== 'stored') {
       if (selection.dueDocuments.length === BATCH_SIZE) return { ...selection, hasBacklog: true };
-      selection.dueDocuments.push({ ...receiver, ...metadata, openDelivery });
+      selection.dueDocuments.push({ openDelivery, ...receiver, ...metadata });
     }
   }
 

@@ -8,7 +8,9 @@ export const isUnpaid = sql`${invoices.isPaymentTracked} and ${invoices.paymentS
 export const isPaid = sql`${invoices.paymentStatus} = 'paid'`;
 
 /** Identical copies count once. */
-export const isCountedAsUnpaid = sql`${isUnpaid} and ${invoices.paymentGroupId} = ${invoices.id}`;
+export const isCountedInTotals = sql<boolean>`${invoices.isPaymentTracked} and ${invoices.paymentGroupId} = ${invoices.id}`;
+
+export const isCountedAsUnpaid = sql`${isUnpaid} and ${isCountedInTotals}`;
 
 export function isDueBefore(localDate: string | SQLWrapper): SQL {
   return sql`${invoices.dueDate} < ${localDate}`;

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { getSingleRow, type Queryable } from '../../infrastructure/database/database.js';
+import { cacheStatement, getSingleRow, type Queryable } from '../../infrastructure/database/database.js';
 import { getLocalDate, type Clock } from '../../infrastructure/time.js';
 import type { Language } from '../../locales/language.js';
 import { getRuleExplanation } from '../../locales/rule-explanations/get-rule-explanation.js';
@@ -9,32 +9,25 @@ import { encodePayBySquare } from '../../peppol/payments/pay-by-square.js';
 import { users } from '../users/tables.js';
 import { findCorrectedInvoice, listCorrections, sumCreditedCents } from './corrections.js';
 import { getFileBaseName, isReadable } from './invoice-files.js';
+import { invoiceSelection } from './invoice-selection.js';
 import { createInvoiceLink, listDuplicates } from './related-invoices.js';
 import type { ChargedInvoice } from './require-invoice.js';
 import type { InvoiceDetail } from './schemas.js';
-import { serializeInvoice } from './serialize-invoice.js';
 import { invoices, type InvoiceRow } from './tables.js';
-import { hasDuplicates, isFirstFromSupplier, isIbanChanged, listPreviousIbans } from './warnings.js';
+import { isFirstFromSupplier, listPreviousIbans } from './warnings.js';
 
 const payer = alias(users, 'payer');
 const starter = alias(users, 'starter');
 
-async function getDerivedValues(db: Queryable, invoiceId: string) {
-  return getSingleRow(
-    await db
-      .select({
-        isIbanChanged,
-        hasDuplicates,
-        isFirstFromSupplier,
-        paidByEmail: payer.email,
-        starterEmail: starter.email,
-      })
-      .from(invoices)
-      .leftJoin(payer, eq(payer.id, invoices.paidBy))
-      .leftJoin(starter, eq(starter.id, invoices.paymentStartedBy))
-      .where(eq(invoices.id, invoiceId)),
-  );
-}
+const getDerivedStatement = cacheStatement((db) =>
+  db
+    .select({ ...invoiceSelection, isFirstFromSupplier, paidByEmail: payer.email, starterEmail: starter.email })
+    .from(invoices)
+    .leftJoin(payer, eq(payer.id, invoices.paidBy))
+    .leftJoin(starter, eq(starter.id, invoices.paymentStartedBy))
+    .where(eq(invoices.id, sql.placeholder('invoiceId')))
+    .prepare('select_invoice_detail'),
+);
 
 function createPayBySquare(invoice: InvoiceRow, amountCents: number | null, today: string): string | null {
   const { iban, dueDate } = invoice;
@@ -57,7 +50,7 @@ export async function getInvoiceDetail(
 ): Promise<InvoiceDetail> {
   const today = getLocalDate(clock.now());
   const [derived, duplicates, corrections, correctedInvoice] = await Promise.all([
-    getDerivedValues(db, invoice.id),
+    getDerivedStatement(db).execute({ invoiceId: invoice.id, today }).then(getSingleRow),
     listDuplicates(db, invoice),
     listCorrections(db, invoice),
     findCorrectedInvoice(db, invoice),
@@ -67,17 +60,16 @@ export async function getInvoiceDetail(
 
   return {
     ...invoice,
-    ...serializeInvoice({ ...invoice, ...derived }, today),
+    ...derived,
+    feeCharged: invoice.feeCharged,
     validationMessages: findings.map(({ id }) => id),
     findings: findings.map((finding) => ({ ...finding, explanation: getRuleExplanation(finding.id, language) })),
     unparseableReason: unparseableReason && UNPARSEABLE_REASON_TEXTS[unparseableReason][language],
-    paidByEmail: derived.paidByEmail,
     fileBaseName: getFileBaseName(invoice),
     hasPdf: isReadable(invoice),
     hasXml: invoice.xmlPath !== null,
     payBySquare: createPayBySquare(invoice, invoice.payableCents, today),
-    previousIbans: derived.isIbanChanged ? await listPreviousIbans(db, invoice.id) : [],
-    isFirstFromSupplier: derived.isFirstFromSupplier,
+    previousIbans: derived.warnings.includes('iban_changed') ? await listPreviousIbans(db, invoice.id) : [],
     duplicates: duplicates.map((duplicate) => createInvoiceLink(duplicate, invoice)),
     corrections: corrections.map((correction) => createInvoiceLink(correction, invoice)),
     correctedInvoice: correctedInvoice ? createInvoiceLink(correctedInvoice, invoice) : null,

@@ -47,7 +47,7 @@ export async function readPdf(dependencies: FileDependencies, invoice: InvoiceRo
   if (invoice.pdfPath !== null) return fileStore.read(invoice.pdfPath);
 
   const pdf = await processXml(dependencies, invoice, (xml) => documentProcessor.renderPdf(xml));
-  const pdfPath = await fileStore.create(pdf);
+  const pdfPath = await fileStore.create(invoice.companyId, pdf);
   const { rowCount } = await db
     .update(invoices)
     .set({ pdfPath })

@@ -1,12 +1,13 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { MAX as MAX_UUID } from 'uuid';
-import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
+import type { Database } from '../../infrastructure/database/database.js';
+import { preparePlainSelect, queryBuilder } from '../../infrastructure/database/plain-select.js';
 import { createPage } from '../../infrastructure/http/pagination.js';
 import { getLocalDate, type Clock } from '../../infrastructure/time.js';
 import { isDueBefore, isPaid, isUnpaid } from './conditions.js';
+import { invoiceSelection } from './invoice-selection.js';
 import type { InvoiceListQuery, InvoicePage } from './schemas.js';
 import { createSearchPatterns } from './search-text.js';
-import { listColumns, serializeInvoice } from './serialize-invoice.js';
 import { invoices } from './tables.js';
 import { isChargedInvoiceOf, withholdUnchargedContent } from './withholding.js';
 
@@ -22,57 +23,55 @@ function getListCondition(contentCondition: SQL | undefined): SQL | undefined {
   return and(isChargedInvoiceOf(invoices, companyId), contentCondition);
 }
 
-function cacheListStatement(name: string, contentCondition: SQL | undefined) {
-  return cacheStatement((db) => {
-    // The IDs come from an index alone, so only the rows of the page are read from the table.
-    const pageIds = db
-      .select({ id: invoices.id })
-      .from(invoices)
-      .where(and(getListCondition(contentCondition), isAfterCursor))
-      .orderBy(...NEWEST_FIRST)
-      .limit(sql.placeholder('rowCount'));
-    return db
-      .select(listColumns)
+function prepareList(name: string, contentCondition: SQL | undefined) {
+  // The IDs come from an index alone, so only the rows of the page are read from the table.
+  const pageIds = queryBuilder
+    .select({ id: invoices.id })
+    .from(invoices)
+    .where(and(getListCondition(contentCondition), isAfterCursor))
+    .orderBy(...NEWEST_FIRST)
+    .limit(sql.placeholder('rowCount'));
+  return preparePlainSelect(name, invoiceSelection, (fields) =>
+    queryBuilder
+      .select(fields)
       .from(invoices)
       .where(sql`${invoices.id} = any(array(${pageIds}))`)
-      .orderBy(...NEWEST_FIRST)
-      .prepare(name);
-  });
+      .orderBy(...NEWEST_FIRST),
+  );
 }
 
-function cacheFilterStatements(filter: string, filterCondition?: SQL) {
+function prepareFilter(filter: string, filterCondition?: SQL) {
   return {
-    getListStatement: cacheListStatement(`list_${filter}_invoices`, filterCondition),
-    getSearchStatement: cacheListStatement(`search_${filter}_invoices`, and(filterCondition, matchesSearch)),
+    listRows: prepareList(`list_${filter}_invoices`, filterCondition),
+    searchRows: prepareList(`search_${filter}_invoices`, and(filterCondition, matchesSearch)),
   };
 }
 
-const STATEMENTS_BY_FILTER = {
-  all: cacheFilterStatements('all'),
-  unpaid: cacheFilterStatements('unpaid', isUnpaid),
-  overdue: cacheFilterStatements('overdue', and(isUnpaid, isDueBefore(sql.placeholder('today')))),
-  paid: cacheFilterStatements('paid', isPaid),
+const QUERIES_BY_FILTER = {
+  all: prepareFilter('all'),
+  unpaid: prepareFilter('unpaid', isUnpaid),
+  overdue: prepareFilter('overdue', and(isUnpaid, isDueBefore(sql.placeholder('today')))),
+  paid: prepareFilter('paid', isPaid),
 };
 
 export async function listInvoices(
-  db: Queryable,
+  db: Database,
   clock: Clock,
   companyId: string,
   { filter, search, cursor, limit }: InvoiceListQuery,
 ): Promise<InvoicePage> {
-  const today = getLocalDate(clock.now());
   const patterns = createSearchPatterns(search);
-  const { getListStatement, getSearchStatement } = STATEMENTS_BY_FILTER[filter];
-  const statement = patterns.length > 0 ? getSearchStatement(db) : getListStatement(db);
-  const rows = await statement.execute({
+  const { listRows, searchRows } = QUERIES_BY_FILTER[filter];
+  const selectRows = patterns.length > 0 ? searchRows : listRows;
+  const rows = await selectRows(db, {
     companyId,
-    today,
+    today: getLocalDate(clock.now()),
     patterns,
     cursorTime: cursor?.timestamp ?? 'infinity',
     cursorId: cursor?.id ?? MAX_UUID,
     rowCount: limit + 1,
   });
 
-  const items = rows.map(withholdUnchargedContent).map((row) => (row.feeCharged ? serializeInvoice(row, today) : row));
-  return createPage(items, limit, ({ receivedAt, id }) => ({ timestamp: receivedAt, id }));
+  const items = rows.map(withholdUnchargedContent);
+  return createPage(items, limit, ({ receivedAt, id }) => ({ timestamp: new Date(receivedAt), id }));
 }

@@ -15,11 +15,12 @@ export async function purgeCompanyInvoices(
       .from(invoices)
       .where(eq(invoices.companyId, companyId))
       .limit(BATCH_SIZE);
-    if (rows.length === 0) return;
+    if (rows.length === 0) break;
 
     const storageKeys = rows.flatMap(({ xmlPath, pdfPath }) => [xmlPath, pdfPath]).filter((key) => key !== null);
     await Promise.all(storageKeys.map((storageKey) => fileStore.delete(storageKey)));
     const invoiceIds = rows.map(({ id }) => id);
     await db.delete(invoices).where(inArray(invoices.id, invoiceIds));
   }
+  await fileStore.deleteCompanyFiles(companyId);
 }

@@ -1,6 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
-import { cacheStatement, getSingleRow, type Queryable } from '../../infrastructure/database/database.js';
-import { invoices, type InvoiceRow } from './tables.js';
+import type { InvoiceRow } from './tables.js';
 import { withholdUnchargedContent } from './withholding.js';
 
 const EMPTY_CONTENT = { supplierName: null, totalCents: null, currency: null };
@@ -10,25 +8,9 @@ type InvoicePushPayload = { type: 'invoice'; invoiceId: string } & Pick<
   'companyId' | keyof typeof EMPTY_CONTENT
 >;
 
-const getContentStatement = cacheStatement((db) =>
-  db
-    .select({
-      id: invoices.id,
-      companyId: invoices.companyId,
-      receivedAt: invoices.receivedAt,
-      feeCharged: invoices.feeCharged,
-      supplierName: invoices.supplierName,
-      totalCents: invoices.totalCents,
-      currency: invoices.currency,
-    })
-    .from(invoices)
-    .where(eq(invoices.id, sql.placeholder('invoiceId')))
-    .prepare('select_invoice_push_content'),
-);
-
-/** Call it after charging: the content of an uncharged invoice is null. */
-export async function getInvoicePushPayload(db: Queryable, invoiceId: string): Promise<InvoicePushPayload> {
-  const invoice = withholdUnchargedContent(getSingleRow(await getContentStatement(db).execute({ invoiceId })));
+/** The content of an uncharged invoice is null. */
+export function createInvoicePushPayload(row: InvoiceRow): InvoicePushPayload {
+  const invoice = withholdUnchargedContent(row);
   const { supplierName, totalCents, currency } = invoice.feeCharged ? invoice : EMPTY_CONTENT;
-  return { type: 'invoice', companyId: invoice.companyId, invoiceId, supplierName, totalCents, currency };
+  return { type: 'invoice', companyId: invoice.companyId, invoiceId: invoice.id, supplierName, totalCents, currency };
 }

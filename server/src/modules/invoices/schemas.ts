@@ -26,7 +26,7 @@ export const paymentStatusBodySchema = z.object({
   actionAgeMs: z.int().min(0).max(MAX_ACTION_AGE_MS).optional(),
 });
 
-const publicFields = { id: z.uuid(), companyId: z.uuid(), receivedAt: z.date() };
+const publicFields = { id: z.uuid(), companyId: z.uuid(), receivedAt: z.iso.datetime() };
 
 const unchargedInvoiceSchema = z
   .object({ ...publicFields, feeCharged: z.literal(false) })
@@ -50,7 +50,7 @@ const invoiceSchema = z
     validation: z.enum(validationEnum.enumValues),
     paymentGroupId: z.uuid().describe('Equal for identical copies, which share one paid status.'),
     paymentStatus: paymentStatusSchema,
-    paidAt: z.date().nullable(),
+    paidAt: z.iso.datetime().nullable(),
     paidBy: z.uuid().nullable(),
     isOverdue: z.boolean(),
     isPaymentTracked: z.boolean(),

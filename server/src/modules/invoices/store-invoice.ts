@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import type { InspectedDocument } from '../../adapters/document-processor/document-processor.js';
 import { cacheStatement, type Transaction } from '../../infrastructure/database/database.js';
+import { createPlaceholders } from '../../infrastructure/database/placeholders.js';
 import { NotFoundError } from '../../infrastructure/http/api-error.js';
 import { createUnparseableInspection } from '../../peppol/ubl/inspection.js';
 import { createDocumentColumns, createKey, type DocumentColumns } from './document-columns.js';
@@ -23,6 +24,17 @@ export interface NewInvoice extends Delivery {
   ruleRelease: string;
   document: InspectedDocument;
 }
+
+const INITIAL_STATE = {
+  feeCharged: false,
+  pdfPath: null,
+  paymentStatus: 'unpaid',
+  paymentStatusChangedAt: null,
+  paidAt: null,
+  paidBy: null,
+  paymentStartedAt: null,
+  paymentStartedBy: null,
+} satisfies Partial<InvoiceRow>;
 
 const paymentGroupColumns = {
   paymentGroupId: invoices.paymentGroupId,
@@ -65,32 +77,41 @@ async function findPaymentGroup(
   return paymentGroup;
 }
 
+const getInsertStatement = cacheStatement((db) =>
+  db
+    .insert(invoices)
+    .values(createPlaceholders(invoices))
+    .onConflictDoNothing({ target: [invoices.companyId, invoices.deliveryKey] })
+    .prepare('insert_invoice'),
+);
+
 async function insertRow(
   tx: Transaction,
-  values: Delivery & Omit<typeof invoices.$inferInsert, 'id' | 'deliveryKey' | 'paymentGroupId'>,
-): Promise<string | null> {
+  values: Omit<InvoiceRow, keyof typeof INITIAL_STATE | 'id' | 'deliveryKey' | 'paymentGroupId'> & Partial<InvoiceRow>,
+): Promise<InvoiceRow | null> {
   // A time-ordered ID keeps documents of the same millisecond in their order of arrival.
   const id = createTimeOrderedUuid();
-  const [row] = await tx
-    .insert(invoices)
-    .values({ id, paymentGroupId: id, deliveryKey: getDeliveryKey(values), ...values })
-    .onConflictDoNothing({ target: [invoices.companyId, invoices.deliveryKey] })
-    .returning({ id: invoices.id });
-  return row?.id ?? null;
+  // Node 20 creates new hidden classes, 30 KB for this row, each time that a literal starts with a spread.
+  const row = { id, paymentGroupId: id, deliveryKey: getDeliveryKey(values), ...INITIAL_STATE, ...values };
+  const { rowCount } = await getInsertStatement(tx).execute(row);
+  return rowCount === 0 ? null : row;
 }
 
-/** Inserts an uncharged invoice and returns its ID, or null for a redelivery. The caller holds the company lock. */
-export async function insertInvoice(tx: Transaction, { document, ...values }: NewInvoice): Promise<string | null> {
+/** Inserts an uncharged invoice and returns it, or null for a redelivery. The caller holds the company lock. */
+export async function insertInvoice(
+  tx: Transaction,
+  { companyId, document, ...values }: NewInvoice,
+): Promise<InvoiceRow | null> {
   const documentColumns = createDocumentColumns(document, values.senderPeppolId);
-  const paymentGroup = await findPaymentGroup(tx, values.companyId, documentColumns);
-  return insertRow(tx, { ...values, ...documentColumns, ...paymentGroup });
+  const paymentGroup = await findPaymentGroup(tx, companyId, documentColumns);
+  return insertRow(tx, { companyId, ...values, ...documentColumns, ...paymentGroup });
 }
 
 /** Lists a document that is too large to load, free of charge. Returns null if it is already listed. */
 export function insertOversizedInvoice(
   tx: Transaction,
   values: Omit<Delivery, 'payloadSha256'> & { receivedAt: Date },
-): Promise<string | null> {
+): Promise<InvoiceRow | null> {
   const emptyInspection = createUnparseableInspection('processing_failed');
   return insertRow(tx, {
     ...values,
@@ -98,6 +119,10 @@ export function insertOversizedInvoice(
     documentType: 'oversized',
     unparseableReason: null,
     payloadSha256: null,
+    contentSha256: null,
+    duplicateKey: null,
+    xmlPath: null,
+    ruleRelease: null,
     searchText: createSearchText(emptyInspection, values.senderPeppolId),
     feeCharged: true,
     isCorrection: false,

@@ -1,6 +1,7 @@
 import { and, desc, eq, exists, max, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../infrastructure/database/database.js';
+import type { Invoice } from './schemas.js';
 import { getSupplierAccount, invoices } from './tables.js';
 import { isChargedInvoiceOf } from './withholding.js';
 
@@ -23,7 +24,7 @@ function existsOther(...conditions: (SQL | undefined)[]): SQL<boolean> {
   return exists(query).mapWith(Boolean);
 }
 
-export const isIbanChanged = sql<boolean>`${invoices.isPaymentTracked.getSQL()} and ${invoices.iban.getSQL()} is not null
+const isIbanChanged = sql`${invoices.isPaymentTracked} and ${invoices.iban} is not null
   and not ${existsOther(isEarlierPayment, isSameAccount)} and ${existsOther(isEarlierPayment, isSameSupplier)}`;
 
 export const hasDuplicates = existsOther(
@@ -31,6 +32,9 @@ export const hasDuplicates = existsOther(
   eq(other.duplicateKey, invoices.duplicateKey),
   ne(other.id, invoices.id),
 );
+
+export const warnings = sql<Invoice['warnings']>`to_json(array_remove(array[
+  case when ${isIbanChanged} then 'iban_changed' end, case when ${hasDuplicates} then 'possible_duplicate' end], null))`;
 
 export const isFirstFromSupplier = not(existsOther(isEarlier, isSameSupplier)).mapWith(Boolean);
 

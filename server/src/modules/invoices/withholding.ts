@@ -1,9 +1,10 @@
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { InvoiceRow } from './tables.js';
 
-type PublicFields = Pick<InvoiceRow, 'id' | 'companyId' | 'receivedAt'>;
+type PublicFieldName = 'id' | 'companyId' | 'receivedAt';
 
-export type UnchargedInvoice = PublicFields & { feeCharged: false };
+type UnchargedInvoice<Row extends Record<PublicFieldName, unknown>> = Pick<Row, PublicFieldName> & {
+  feeCharged: false;
+};
 
 /**
  * The condition of every query that filters, counts, sums, links or exports by content. `table` is `invoices` or an
@@ -17,9 +18,9 @@ export function isChargedInvoiceOf(
 }
 
 /** Every row that was selected without isChargedInvoiceOf passes through this function. */
-export function withholdUnchargedContent<Row extends PublicFields & { feeCharged: boolean }>(
+export function withholdUnchargedContent<Row extends Record<PublicFieldName, unknown> & { feeCharged: boolean }>(
   row: Row,
-): (Row & { feeCharged: true }) | UnchargedInvoice {
+): (Row & { feeCharged: true }) | UnchargedInvoice<Row> {
   if (row.feeCharged) return row as Row & { feeCharged: true };
   return { id: row.id, companyId: row.companyId, receivedAt: row.receivedAt, feeCharged: false };
 }

@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { getSingleRow, type Database, type Queryable } from '../../infrastructure/database/database.js';
 import { ApiError } from '../../infrastructure/http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/http/rate-limit-counters.js';
-import { enqueueJob } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
 import type { Clock } from '../../infrastructure/time.js';
 import { getCompanyForUpdate } from '../companies/company-rows.js';
 import { requirePermission } from '../companies/permissions.js';

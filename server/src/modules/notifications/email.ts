@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { emailContentSchema, renderEmail } from '../../adapters/mail/render-email.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Queryable } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
 import { LANGUAGES } from '../../locales/language.js';
 import { users } from '../users/tables.js';
 

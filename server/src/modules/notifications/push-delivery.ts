@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { PushResult } from '../../adapters/push/push-sender.js';
 import type { Dependencies } from '../../dependencies.js';
-import { defineJob, enqueueJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
 import { deleteUnregisteredDevice } from './devices.js';
 import { createPushMessage } from './push-message.js';
 import { listPushRecipients, type PushRecipient } from './push-recipients.js';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Queryable } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
+import { createJobSpec, enqueueJobs, type JobSpec } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob } from '../../infrastructure/jobs/job.js';
 import { roleEnum } from '../companies/tables.js';
 
 const companyId = z.uuid();
@@ -32,6 +33,10 @@ export type Push = z.infer<typeof pushSchema>;
 export const sendPushJob = defineJob('send_push', pushSchema, { priority: 'push' });
 
 /** Recipients are resolved when the job runs, so a member who was removed meanwhile gets nothing. */
+export function createPushSpec(push: Push): JobSpec {
+  return createJobSpec(sendPushJob, push);
+}
+
 export function enqueuePush(tx: Queryable, push: Push): Promise<void> {
-  return enqueueJob(tx, sendPushJob, push);
+  return enqueueJobs(tx, [createPushSpec(push)]);
 }

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import { decryptText, encryptText } from '../../infrastructure/cipher.js';
 import type { Transaction } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob, handleJob, type JobHandler } from '../../infrastructure/jobs/job.js';
 import { appleTokens, userIdentities } from './tables.js';
 
 const revokeAppleTokenJob = defineJob('revoke_apple_token', z.object({ appleTokenId: z.uuid() }));

@@ -1,7 +1,8 @@
 import { eq, inArray, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../../infrastructure/database/database.js';
-import { defineJob, enqueueJob } from '../../infrastructure/jobs/job.js';
+import { enqueueJob } from '../../infrastructure/jobs/enqueue.js';
+import { defineJob } from '../../infrastructure/jobs/job.js';
 import { invites } from '../members/tables.js';
 import { enqueueAppleTokenRevocations } from './apple-tokens.js';
 import { emailCodes, users } from './tables.js';

@@ -1,15 +1,18 @@
-import { eq, sql } from 'drizzle-orm';
-import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
+import { sql } from 'drizzle-orm';
+import { batchCalls } from '../../infrastructure/database/batch-calls.js';
+import type { Database } from '../../infrastructure/database/database.js';
 import { sessions } from './tables.js';
 
-const getSessionStatement = cacheStatement((db) =>
-  db
+/** Returns a function that tells whether a session is active. */
+export function createSessionCheck(db: Database): (sessionId: string) => Promise<boolean> {
+  const statement = db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('select_session'),
-);
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('select_sessions');
 
-export async function isSessionActive(db: Queryable, sessionId: string): Promise<boolean> {
-  return (await getSessionStatement(db).execute({ sessionId })).length > 0;
+  return batchCalls(async (sessionIds) => {
+    const activeIds = new Set((await statement.execute({ sessionIds })).map(({ id }) => id));
+    return sessionIds.map((sessionId) => activeIds.has(sessionId));
+  });
 }

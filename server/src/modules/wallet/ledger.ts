@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { v7 as createOrderedId } from 'uuid';
-import type { Transaction } from '../../infrastructure/database/database.js';
+import { cacheStatement, type Transaction } from '../../infrastructure/database/database.js';
 import type { Clock } from '../../infrastructure/time.js';
 import { addToWalletBalance } from '../companies/company-rows.js';
 import type { CompanyRow } from '../companies/tables.js';
@@ -11,6 +11,18 @@ export type LedgerEntry = Pick<
   typeof walletTransactions.$inferInsert,
   'type' | 'amountCents' | 'invoiceId' | 'topUpId' | 'bankEntryId'
 >;
+
+// The selected values follow the column order of walletTransactions.
+const getInsertStatement = cacheStatement((db) =>
+  db
+    .insert(walletTransactions)
+    .select(
+      sql`select id, ${sql.placeholder('companyId')}, type, "amountCents", "invoiceId", "topUpId", "bankEntryId", ${sql.placeholder('createdAt')}
+        from json_to_recordset(${sql.placeholder('rowsJson')})
+          as (id uuid, type wallet_transaction_type, "amountCents" bigint, "invoiceId" uuid, "topUpId" uuid, "bankEntryId" uuid)`,
+    )
+    .prepare('insert_wallet_transactions'),
+);
 
 /** The only code that changes a balance. `company` must be the current row, locked by `tx`. */
 export async function appendToLedger(
@@ -23,11 +35,11 @@ export async function appendToLedger(
 
   // Time-ordered IDs sort a credit before the fees that it pays within the same millisecond.
   const rows = entries.map((entry) => ({ ...entry, id: createOrderedId() }));
-  await tx.execute(sql`
-    insert into ${walletTransactions} (company_id, created_at, id, type, amount_cents, invoice_id, top_up_id, bank_entry_id)
-    select ${company.id}, ${clock.now()}, *
-    from json_to_recordset(${JSON.stringify(rows)})
-      as (id uuid, type wallet_transaction_type, "amountCents" bigint, "invoiceId" uuid, "topUpId" uuid, "bankEntryId" uuid)`);
+  await getInsertStatement(tx).execute({
+    companyId: company.id,
+    createdAt: clock.now(),
+    rowsJson: JSON.stringify(rows),
+  });
 
   const sumCents = entries.reduce((sum, { amountCents }) => sum + amountCents, 0);
   await addToWalletBalance(tx, company.id, sumCents);
