@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -19,6 +19,12 @@ const content = Buffer.from('<Invoice>Pražiareň</Invoice>');
 afterAll(() => rm(directory, { recursive: true }));
 
 describe('directory store', () => testObjectStoreContract(objectStore));
+
+it('keeps the directory layout that stored files have', async () => {
+  await objectStore.put('abc/def', content);
+
+  expect(await readFile(join(directory, 'ab', 'abc', 'def'))).toEqual(content);
+});
 
 it('refuses to delete the files of an empty companyId', async () => {
   await expect(fileStore.deleteCompanyFiles('')).rejects.toThrow('companyId must be a UUID');
