@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { eq, lt, sql } from 'drizzle-orm';
+import { eq, inArray, lt, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit/array';
 import { cacheStatement, getSingleRow, type Queryable } from '../database/database.js';
 import { rateLimitCounters } from '../tables.js';
@@ -83,6 +83,12 @@ export async function resetRateLimit(db: Queryable, limit: RateLimit, subject: s
   await db.delete(rateLimitCounters).where(eq(rateLimitCounters.key, hashKey(`${limit.name}:${subject}`)));
 }
 
+/** Skips the counters that countHits has locked, since waiting for them could deadlock. */
 export async function deleteExpiredRateLimitCounters(db: Queryable, clock: Clock): Promise<void> {
-  await db.delete(rateLimitCounters).where(lt(rateLimitCounters.resetsAt, clock.now()));
+  const expiredKeys = db
+    .select({ key: rateLimitCounters.key })
+    .from(rateLimitCounters)
+    .where(lt(rateLimitCounters.resetsAt, clock.now()))
+    .for('update', { skipLocked: true });
+  await db.delete(rateLimitCounters).where(inArray(rateLimitCounters.key, expiredKeys));
 }
