@@ -107,7 +107,7 @@ function SheetModal({ isOpen, onClose, title, children }: SheetProps): ReactElem
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="-mb-1 -mr-2.5 flex-row items-center gap-2 pt-1">
-            <Text role="heading" variant="heading" numberOfLines={3} className="min-w-0 flex-1 py-2.5">
+            <Text role="heading" variant="heading" numberOfLines={3} className="my-2.5 min-w-0 flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
