@@ -1,4 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { batchCalls } from '../../infrastructure/database/batch-calls.js';
 import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
 import { ApiError, NotFoundError } from '../../infrastructure/http/api-error.js';
 import { companies, memberships, type CompanyStatus, type Role } from './tables.js';
@@ -20,16 +21,29 @@ const PERMISSION_RULES: Record<Permission, { roles: Role[]; statuses: CompanySta
   manage: { roles: ['owner'], statuses: ['pending_registration', 'active', 'suspended'] },
 };
 
-const getAccessStatement = cacheStatement((db) =>
-  db
+/** The statement yields one row for each key, in order, with nulls for a user who is not a member. */
+const getAccessLoader = cacheStatement((db) => {
+  const requests = sql`unnest(${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('companyIds')}::uuid[])
+    with ordinality as request(user_id, company_id, number)`;
+  const statement = db
     .select({ role: memberships.role, status: companies.status })
-    .from(memberships)
-    .innerJoin(companies, eq(companies.id, memberships.companyId))
-    .where(
-      and(eq(memberships.userId, sql.placeholder('userId')), eq(memberships.companyId, sql.placeholder('companyId'))),
+    .from(requests)
+    .leftJoin(
+      memberships,
+      sql`(${memberships.userId}, ${memberships.companyId}) = (request.user_id, request.company_id)`,
     )
-    .prepare('select_company_access'),
-);
+    .leftJoin(companies, eq(companies.id, memberships.companyId))
+    .orderBy(sql`request.number`)
+    .prepare('select_company_accesses');
+
+  return batchCalls(async (keys: readonly { userId: string; companyId: string }[]) => {
+    const rows = await statement.execute({
+      userIds: keys.map(({ userId }) => userId),
+      companyIds: keys.map(({ companyId }) => companyId),
+    });
+    return rows.map(({ role, status }) => role && status && { role, status });
+  });
+});
 
 export function hasPermission({ role, status }: CompanyAccess, permission: Permission): boolean {
   const { roles, statuses } = PERMISSION_RULES[permission];
@@ -43,7 +57,7 @@ export async function requirePermission(
   companyId: string,
   permission: Permission,
 ): Promise<CompanyAccess> {
-  const [access] = await getAccessStatement(db).execute({ userId, companyId });
+  const access = await getAccessLoader(db)({ userId, companyId });
   if (!access) throw new NotFoundError('company', companyId);
 
   const { roles, statuses } = PERMISSION_RULES[permission];
