@@ -11,6 +11,7 @@ import { dropDatabase } from '../dev/database.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../dev/environment.js';
 import { createRecordingPushSender } from '../dev/recording-push-sender.js';
 import { createThrowawayDatabase } from '../dev/throwaway-database.js';
+import { createWorkerDocumentProcessor } from '../src/adapters/document-processor/worker-document-processor.js';
 import type { Email } from '../src/adapters/mail/mail-sender.js';
 import { createApp } from '../src/app.js';
 import { registerCommands } from '../src/cli/program.js';
@@ -21,6 +22,9 @@ import { createTaskList } from '../src/infrastructure/jobs/task-list.js';
 import { createLogger } from '../src/infrastructure/logger.js';
 import { createJobHandlers } from '../src/job-handlers.js';
 import { createTestClock } from './test-clock.js';
+
+/** The test files of a process share its threads, which take seconds to start and end with the process. */
+const sharedDocumentProcessor = createWorkerDocumentProcessor();
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -56,6 +60,7 @@ export async function startTestServer(
     logger: createLogger('info', { write: (line) => void logLines.push(line) }),
     mailSender: { send: async (email) => void emails.push(email) },
     pushSender,
+    documentProcessor: { ...sharedDocumentProcessor, close: async () => {} },
     ...options.overrides,
   });
   const { db } = dependencies;
