@@ -7,8 +7,6 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -36,14 +34,15 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  const options = { casing: 'snake_case' } as const;
+  const db = drizzle(pool, options);
   const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
   // On a pool, Drizzle never releases a client whose BEGIN fails, so each database restart could shrink the pool for good.
   db.transaction = async (run, config) => {
     const client = await pool.connect();
     try {
-      const clientDatabase = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      const clientDatabase = databasesByClient.get(client) ?? drizzle(client, options);
       databasesByClient.set(client, clientDatabase);
       return await clientDatabase.transaction((tx) => {
         clientDatabasesByTransaction.set(tx, clientDatabase);

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { selectIsoTimestamp } from '../../infrastructure/database/plain-select.js';
+import { selectIsoTimestamp } from '../../infrastructure/database/json-selection.js';
 import { isCountedInTotals, isDueBefore, isUnpaid } from './conditions.js';
 import { invoices } from './tables.js';
 import { warnings } from './warnings.js';
 
-/** The fields of the API's Invoice, with the placeholder `today`. An uncharged row needs withholdUnchargedContent. */
+/** The fields of the API's Invoice, with the placeholder `today`. A possibly uncharged row needs selectVisibleJson. */
 export const invoiceSelection = {
   id: invoices.id,
   companyId: invoices.companyId,

@@ -3,8 +3,39 @@ import { createCompany } from '../../../testing/factories.js';
 import { createInvoice, createOversizedInvoice } from '../../../testing/invoice-factories.js';
 import { getInvoicePage, listInvoiceIds, markInvoice } from '../../../testing/invoice-requests.js';
 import { startTestServer } from '../../../testing/test-server.js';
+import { invoicePageSchema } from './schemas.js';
 
 const server = await startTestServer();
+
+describe('the JSON that PostgreSQL writes', () => {
+  it('has exactly the fields of the response schema', async () => {
+    const company = await createCompany(server);
+    await markInvoice(server, company.owner, await createInvoice(server, company), 'paid');
+    await createInvoice(server, company, { feeCharged: false });
+    await createOversizedInvoice(server, company);
+
+    const page = await getInvoicePage(server, company);
+
+    expect(page.items).toHaveLength(3);
+    expect(page).toStrictEqual(invoicePageSchema.parse(page));
+  });
+
+  it("keeps a supplier's quotes, backslashes and control characters as text", async () => {
+    const company = await createCompany(server);
+    const supplierName = '"}],"nextCursor":"\\ \n\u001f\u2028 Pražiareň 😀';
+    await createInvoice(server, company, { supplierName });
+
+    expect(await getInvoicePage(server, company)).toMatchObject({ items: [{ supplierName }], nextCursor: null });
+  });
+
+  it('is declared as UTF-8', async () => {
+    const company = await createCompany(server);
+
+    const { headers } = await server.request(company.owner, 'GET', `/companies/${company.id}/invoices`);
+
+    expect(headers['content-type']).toBe('application/json; charset=utf-8');
+  });
+});
 
 describe('paging', () => {
   it('lists the newest invoice first', async () => {

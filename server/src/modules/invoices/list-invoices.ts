@@ -1,15 +1,14 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { MAX as MAX_UUID } from 'uuid';
-import type { Database } from '../../infrastructure/database/database.js';
-import { preparePlainSelect, queryBuilder } from '../../infrastructure/database/plain-select.js';
+import { cacheStatement, type Queryable } from '../../infrastructure/database/database.js';
 import { createPage } from '../../infrastructure/http/pagination.js';
 import { getLocalDate, type Clock } from '../../infrastructure/time.js';
 import { isDueBefore, isPaid, isUnpaid } from './conditions.js';
 import { invoiceSelection } from './invoice-selection.js';
-import type { InvoiceListQuery, InvoicePage } from './schemas.js';
+import type { InvoiceListQuery } from './schemas.js';
 import { createSearchPatterns } from './search-text.js';
 import { invoices } from './tables.js';
-import { isChargedInvoiceOf, withholdUnchargedContent } from './withholding.js';
+import { isChargedInvoiceOf, selectVisibleJson } from './withholding.js';
 
 const NEWEST_FIRST = [desc(invoices.receivedAt), desc(invoices.id)];
 
@@ -23,47 +22,49 @@ function getListCondition(contentCondition: SQL | undefined): SQL | undefined {
   return and(isChargedInvoiceOf(invoices, companyId), contentCondition);
 }
 
-function prepareList(name: string, contentCondition: SQL | undefined) {
-  // The IDs come from an index alone, so only the rows of the page are read from the table.
-  const pageIds = queryBuilder
-    .select({ id: invoices.id })
-    .from(invoices)
-    .where(and(getListCondition(contentCondition), isAfterCursor))
-    .orderBy(...NEWEST_FIRST)
-    .limit(sql.placeholder('rowCount'));
-  return preparePlainSelect(name, invoiceSelection, (fields) =>
-    queryBuilder
-      .select(fields)
+function cacheListStatement(name: string, contentCondition: SQL | undefined) {
+  return cacheStatement((db) => {
+    // The IDs come from an index alone, so only the rows of the page are read from the table.
+    const pageIds = db
+      .select({ id: invoices.id })
+      .from(invoices)
+      .where(and(getListCondition(contentCondition), isAfterCursor))
+      .orderBy(...NEWEST_FIRST)
+      .limit(sql.placeholder('rowCount'));
+    return db
+      .select({ id: invoices.id, receivedAt: invoices.receivedAt, json: selectVisibleJson(invoiceSelection) })
       .from(invoices)
       .where(sql`${invoices.id} = any(array(${pageIds}))`)
-      .orderBy(...NEWEST_FIRST),
-  );
+      .orderBy(...NEWEST_FIRST)
+      .prepare(name);
+  });
 }
 
-function prepareFilter(filter: string, filterCondition?: SQL) {
+function cacheFilterStatements(filter: string, filterCondition?: SQL) {
   return {
-    listRows: prepareList(`list_${filter}_invoices`, filterCondition),
-    searchRows: prepareList(`search_${filter}_invoices`, and(filterCondition, matchesSearch)),
+    getListStatement: cacheListStatement(`list_${filter}_invoices`, filterCondition),
+    getSearchStatement: cacheListStatement(`search_${filter}_invoices`, and(filterCondition, matchesSearch)),
   };
 }
 
-const QUERIES_BY_FILTER = {
-  all: prepareFilter('all'),
-  unpaid: prepareFilter('unpaid', isUnpaid),
-  overdue: prepareFilter('overdue', and(isUnpaid, isDueBefore(sql.placeholder('today')))),
-  paid: prepareFilter('paid', isPaid),
+const STATEMENTS_BY_FILTER = {
+  all: cacheFilterStatements('all'),
+  unpaid: cacheFilterStatements('unpaid', isUnpaid),
+  overdue: cacheFilterStatements('overdue', and(isUnpaid, isDueBefore(sql.placeholder('today')))),
+  paid: cacheFilterStatements('paid', isPaid),
 };
 
-export async function listInvoices(
-  db: Database,
+/** Returns an InvoicePage as JSON text. Parsing and serializing its rows again would take half of the request. */
+export async function getInvoicePageJson(
+  db: Queryable,
   clock: Clock,
   companyId: string,
   { filter, search, cursor, limit }: InvoiceListQuery,
-): Promise<InvoicePage> {
+): Promise<string> {
   const patterns = createSearchPatterns(search);
-  const { listRows, searchRows } = QUERIES_BY_FILTER[filter];
-  const selectRows = patterns.length > 0 ? searchRows : listRows;
-  const rows = await selectRows(db, {
+  const { getListStatement, getSearchStatement } = STATEMENTS_BY_FILTER[filter];
+  const statement = patterns.length > 0 ? getSearchStatement(db) : getListStatement(db);
+  const rows = await statement.execute({
     companyId,
     today: getLocalDate(clock.now()),
     patterns,
@@ -72,6 +73,6 @@ export async function listInvoices(
     rowCount: limit + 1,
   });
 
-  const items = rows.map(withholdUnchargedContent);
-  return createPage(items, limit, ({ receivedAt, id }) => ({ timestamp: new Date(receivedAt), id }));
+  const { items, nextCursor } = createPage(rows, limit, ({ receivedAt, id }) => ({ timestamp: receivedAt, id }));
+  return `{"items":[${items.map(({ json }) => json).join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -5,7 +5,7 @@ import { getRequestLanguage } from '../../infrastructure/http/language.js';
 import { companyParamsSchema, noContentSchema } from '../../infrastructure/http/schemas.js';
 import { requirePermission } from '../companies/permissions.js';
 import { getInvoiceDetail } from './invoice-detail.js';
-import { listInvoices } from './list-invoices.js';
+import { getInvoicePageJson } from './list-invoices.js';
 import { recordPaymentStart, setPaymentStatus } from './payment-status.js';
 import { requireInvoice } from './require-invoice.js';
 import {
@@ -29,9 +29,11 @@ export function registerInvoiceRoutes(app: App, { db, clock }: Dependencies): vo
         response: { 200: invoicePageSchema },
       },
     },
-    async ({ userId, params, query }) => {
+    async ({ userId, params, query }, reply) => {
       await requirePermission(db, userId, params.companyId, 'read');
-      return listInvoices(db, clock, params.companyId, query);
+      const json = await getInvoicePageJson(db, clock, params.companyId, query);
+      // Fastify sends a string as it is, so the response schema only documents it.
+      return reply.type('application/json').send(json as never);
     },
   );
 

@@ -127,7 +127,6 @@ export const invoiceCountsSchema = z.object({ companyId: z.uuid(), ...countField
 
 export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
 export type Invoice = z.infer<typeof invoiceSchema>;
-export type InvoicePage = z.infer<typeof invoicePageSchema>;
 export type InvoiceLink = z.infer<typeof invoiceLinkSchema>;
 export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;

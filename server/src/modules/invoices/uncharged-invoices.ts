@@ -11,19 +11,25 @@ export async function countUnchargedInvoices(db: Queryable, companyId: string): 
 }
 
 const getMarkChargedStatement = cacheStatement((db) => {
-  const oldestIds = db
-    .select({ id: invoices.id })
+  const isUncharged = isUnchargedInvoiceOf(sql.placeholder('companyId'));
+  const oldestKeys = db
+    .select({ receivedAt: invoices.receivedAt, id: invoices.id })
     .from(invoices)
-    .where(isUnchargedInvoiceOf(sql.placeholder('companyId')))
+    .where(isUncharged)
     .orderBy(invoices.receivedAt, invoices.id)
     .limit(sql.placeholder('limit'));
-  const chargedInvoices = db.$with('charged_invoices').as(
-    db
-      .update(invoices)
-      .set({ feeCharged: true })
-      .where(sql`${invoices.id} = any(array(${oldestIds}))`)
-      .returning({ id: invoices.id, receivedAt: invoices.receivedAt }),
-  );
+  // A range is one index scan, where a list of IDs would be one for each invoice.
+  const isAmongOldest = sql`(${invoices.receivedAt}, ${invoices.id})
+    <= (select * from ${oldestKeys} as oldest order by received_at desc, id desc limit 1)`;
+  const chargedInvoices = db
+    .$with('charged_invoices')
+    .as(
+      db
+        .update(invoices)
+        .set({ feeCharged: true })
+        .where(and(isUncharged, isAmongOldest))
+        .returning({ id: invoices.id, receivedAt: invoices.receivedAt }),
+    );
   return db
     .with(chargedInvoices)
     .select({ id: chargedInvoices.id })
