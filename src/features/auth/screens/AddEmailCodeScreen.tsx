@@ -6,8 +6,7 @@ import { queryKeys } from '../../../shared/api/queryKeys';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { showToast } from '../../../shared/ui/toastStore';
 import { requestAdditionalEmailCode, verifyAdditionalEmail } from '../api/authRequests';
-import { CodeForm } from '../components/CodeForm';
-import { StepLayout } from '../components/StepLayout';
+import { CodeStep } from '../components/CodeStep';
 
 /** AddEmail and AddEmailCode. */
 const FLOW_SCREEN_COUNT = 2;
@@ -28,17 +27,12 @@ export function AddEmailCodeScreen({ navigation, route }: RootScreenProps<'AddEm
   }
 
   return (
-    <StepLayout
+    <CodeStep
       screenTitle={t('addEmail.screenTitle')}
-      icon="keypad-outline"
-      title={t('code.title')}
       description={t('code.description', { email })}
-    >
-      <CodeForm
-        resendAfterSeconds={resendAfterSeconds}
-        verifyCode={verifyCode}
-        resendCode={() => requestAdditionalEmailCode(api, email)}
-      />
-    </StepLayout>
+      resendAfterSeconds={resendAfterSeconds}
+      verifyCode={verifyCode}
+      resendCode={() => requestAdditionalEmailCode(api, email)}
+    />
   );
 }

@@ -4,8 +4,7 @@ import { useHttpClient } from '../../../providers/connectivity/useHttpClient';
 import { useSessionState } from '../../../providers/session/useSessionState';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { requestSignInCode, verifySignInCode } from '../api/authRequests';
-import { CodeForm } from '../components/CodeForm';
-import { StepLayout } from '../components/StepLayout';
+import { CodeStep } from '../components/CodeStep';
 
 export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): ReactElement {
   const { t } = useTranslation('auth');
@@ -14,17 +13,12 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
   const { signIn } = useSessionState();
 
   return (
-    <StepLayout
+    <CodeStep
       screenTitle={t('email.screenTitle')}
-      icon="keypad-outline"
-      title={t('code.title')}
       description={t('code.description', { email })}
-    >
-      <CodeForm
-        resendAfterSeconds={resendAfterSeconds}
-        verifyCode={async (code) => signIn(await verifySignInCode(httpClient, { email, code }))}
-        resendCode={() => requestSignInCode(httpClient, email)}
-      />
-    </StepLayout>
+      resendAfterSeconds={resendAfterSeconds}
+      verifyCode={async (code) => signIn(await verifySignInCode(httpClient, { email, code }))}
+      resendCode={() => requestSignInCode(httpClient, email)}
+    />
   );
 }

@@ -5,8 +5,7 @@ import { useSessionState } from '../../../providers/session/useSessionState';
 import { hasErrorCode } from '../../../shared/api/apiError';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { type CodeDelivery, verifyProviderCredential } from '../api/authRequests';
-import { CodeForm } from '../components/CodeForm';
-import { StepLayout } from '../components/StepLayout';
+import { CodeStep } from '../components/CodeStep';
 
 const RESEND_AFTER_SECONDS = 60;
 
@@ -29,13 +28,12 @@ export function SignInProviderCodeScreen({ route }: RootScreenProps<'SignInProvi
   }
 
   return (
-    <StepLayout
+    <CodeStep
       screenTitle={t('email.screenTitle')}
-      icon="keypad-outline"
-      title={t('code.title')}
       description={t('code.providerDescription')}
-    >
-      <CodeForm resendAfterSeconds={RESEND_AFTER_SECONDS} verifyCode={submitCredential} resendCode={resendCode} />
-    </StepLayout>
+      resendAfterSeconds={RESEND_AFTER_SECONDS}
+      verifyCode={submitCredential}
+      resendCode={resendCode}
+    />
   );
 }
