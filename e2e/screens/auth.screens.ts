@@ -40,7 +40,7 @@ test('Sign-in without a network', async ({ page, context, t, capture }) => {
   await capture('sign-in-offline');
 });
 
-test('Add an email', async ({ page, t, capture }) => {
+test('Add an email', async ({ page, context, t, capture }) => {
   const owner = await createUser(createEmailAddress().replace(/@.*/, '@privaterelay.appleid.com'));
   await createCompany({ owner });
   await openAppAs(page, owner);
@@ -51,6 +51,11 @@ test('Add an email', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('auth:email.submit') }).click();
   await expect(page.getByLabel(t('auth:code.label'))).toBeAttached();
   await capture('add-email-code', { isFilled: true });
+
+  await context.setOffline(true);
+  await page.getByLabel(t('auth:code.label')).fill('481516');
+  await expect(page.getByText(t('common:errors.network'))).toBeVisible();
+  await capture('add-email-code-offline');
 });
 
 test('Launch', async ({ page, t, capture }) => {
