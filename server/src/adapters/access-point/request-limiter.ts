@@ -38,6 +38,7 @@ export function createRequestLimiter(db: Queryable, clock: Clock, requestsPerMin
 
   async function throwIfPaused(): Promise<void> {
     const nowMs = clock.now().getTime();
+    // The absolute value keeps a clock that is set back from suspending the check.
     if (Math.abs(nowMs - lastCheckMs) < PAUSE_CHECK_INTERVAL_MS) return;
     const [pause] = await getPauseStatement(db).execute();
     const remainingMs = pause ? pause.resetsAt.getTime() - nowMs : 0;
